@@ -1,0 +1,49 @@
+import { expect, type Page } from '@playwright/test';
+import { findSignInCode, type Inbox } from '../../dev/mockSmtp';
+import type { SimulatedDevice } from '../../dev/preview/standIns/simulatedDevice';
+
+/** Drives the app in its browser preview. */
+export class AppDriver {
+  readonly page: Page;
+  readonly previewUrl: string;
+  private readonly inbox: Inbox;
+
+  constructor(page: Page, previewUrl: string, inbox: Inbox) {
+    this.page = page;
+    this.previewUrl = previewUrl;
+    this.inbox = inbox;
+  }
+
+  /** Cold-starts the app, optionally through an incoming link. */
+  async open(launchLink?: string): Promise<void> {
+    const query = launchLink ? `?link=${encodeURIComponent(launchLink)}` : '';
+    await this.page.goto(`${this.previewUrl}/${query}`);
+  }
+
+  async signIn(email: string): Promise<void> {
+    await this.open();
+    await this.submitSignInForm(email);
+  }
+
+  async submitSignInForm(email: string): Promise<void> {
+    const field = this.page.getByRole('textbox');
+    await field.fill(email);
+    const codeResponse = this.page.waitForResponse('**/auth/code');
+    await field.press('Enter');
+    await codeResponse;
+    await expect(field).toHaveValue('');
+    const verifyResponse = this.page.waitForResponse('**/auth/verify');
+    await field.fill(findSignInCode(this.inbox.getLatestMail(email))!);
+    await verifyResponse;
+    await expect(field).toBeHidden();
+  }
+
+  async simulate<Action extends keyof SimulatedDevice>(
+    action: Action,
+    argument: Parameters<SimulatedDevice[Action]>[0],
+  ): Promise<void> {
+    await this.page.evaluate(
+      `simulatedDevice.${action}(${JSON.stringify(argument)})`,
+    );
+  }
+}
