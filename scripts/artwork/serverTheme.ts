@@ -15,6 +15,13 @@ const PRINTABLE_ASCII = String.fromCharCode(
 const ACCENTED_LETTERS = 'áðéíóúýþæö' + 'ąćęłńśźż' + 'åäøüèëñç';
 const WEB_FONT_CHARACTERS = `${PRINTABLE_ASCII}${ACCENTED_LETTERS}${ACCENTED_LETTERS.toUpperCase()}\u00a0–‘’“”„…·`;
 
+/** Small capitals, swashes and hinting would triple the size of a font. */
+const WEB_FONT_OPTIONS = {
+  targetFormat: 'woff2' as const,
+  keepFeatures: ['kern', 'liga'],
+  noHinting: true,
+};
+
 /** Writes the files that the Go package `theme` embeds. */
 export async function generateServerTheme(): Promise<void> {
   await writeProjectFile(
@@ -41,7 +48,7 @@ async function createWebFont(fontName: string): Promise<Buffer> {
   const font = await readFile(
     resolveProjectPath(`assets/fonts/${fontName}.ttf`),
   );
-  return subsetFont(font, WEB_FONT_CHARACTERS, { targetFormat: 'woff2' });
+  return subsetFont(font, WEB_FONT_CHARACTERS, WEB_FONT_OPTIONS);
 }
 
 async function generateIcons(): Promise<void> {

@@ -12,16 +12,14 @@ const LEAF_PATH = 'M0 0C7-7 19-7 30 0 20 6 8 6 0 0q12-1.5 22-.3';
 // prettier-ignore
 const LEAF_SPRIGS = [
   { baseX: 166, control: { x: 196, y: 152 }, tip: { x: 193, y: 80 }, leafCount: 11, leafLength: 32 },
-  { baseX: 112, control: { x: 102, y: 130 }, tip: { x: 132, y: 44 }, leafCount: 13, leafLength: 37 },
-  { baseX: 58, control: { x: 60, y: 150 }, tip: { x: 38, y: 100 }, leafCount: 9, leafLength: 33 },
-  { baseX: -8, control: { x: -4, y: 110 }, tip: { x: 46, y: 48 }, leafCount: 12, leafLength: 34 },
+  { baseX: 108, control: { x: 98, y: 130 }, tip: { x: 126, y: 44 }, leafCount: 13, leafLength: 37 },
+  { baseX: 48, control: { x: 54, y: 160 }, tip: { x: 36, y: 112 }, leafCount: 9, leafLength: 33 },
 ];
 
 const BERRY_SPRIGS: Stem[] = [
   { baseX: 190, control: { x: 200, y: 198 }, tip: { x: 211, y: 180 } },
-  { baseX: 146, control: { x: 146, y: 160 }, tip: { x: 153, y: 112 } },
-  { baseX: 84, control: { x: 84, y: 150 }, tip: { x: 72, y: 82 } },
-  { baseX: 28, control: { x: 26, y: 190 }, tip: { x: 20, y: 160 } },
+  { baseX: 143, control: { x: 138, y: 175 }, tip: { x: 146, y: 138 } },
+  { baseX: 80, control: { x: 80, y: 140 }, tip: { x: 68, y: 76 } },
 ];
 
 export function createSprigsSvg(side: 'left' | 'right'): string {
