@@ -1,0 +1,106 @@
+package linkpreview
+
+import (
+	"errors"
+	"fmt"
+	"net/url"
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+)
+
+const maxURLLength = 2048
+
+// ErrInvalidURL reports input that holds no usable http or https URL.
+var ErrInvalidURL = errors.New("invalid URL")
+
+var (
+	// A colon before a digit starts a port, and one before a space ends a word.
+	schemePattern       = regexp.MustCompile(`^(?i)([a-z][a-z0-9+.-]*):[^\d\s]`)
+	embeddedURLPattern  = regexp.MustCompile(`(?i)(?:https?://|\bwww\.)[^\s\p{Z}<>"“”„«»]+`)
+	trackingKeyPrefixes = []string{"utm_", "mc_", "mtm_", "pk_", "hsa_"}
+	trackingKeys        = []string{
+		"fbclid", "gclid", "gclsrc", "dclid", "gbraid", "wbraid", "gad_source", "gad_campaignid",
+		"srsltid", "msclkid", "ttclid", "twclid", "yclid", "igshid", "igsh", "mibextid", "epik",
+		"_ga", "_gl", "_kx", "_hsenc", "_hsmi", "_pos", "_sid", "_ss", "_psq", "_fid",
+	}
+)
+
+// NormalizeURL returns the URL in input, which may be shared text, with a scheme
+// and without tracking parameters. The rest keeps its order and encoding,
+// because a shop may select a variant by any parameter or by the fragment.
+func NormalizeURL(input string) (string, error) {
+	address := strings.TrimFunc(input, isInvisible)
+	if match := schemePattern.FindStringSubmatch(address); match != nil && !isHTTPScheme(match[1]) {
+		return "", fmt.Errorf("%w: scheme %q is not http or https", ErrInvalidURL, truncateText(match[1], 20))
+	}
+	address = extractURL(address)
+
+	scheme, remainder, hasScheme := strings.Cut(address, "://")
+	if !hasScheme || !isHTTPScheme(scheme) {
+		hasScheme, scheme, remainder = false, "https", strings.TrimPrefix(address, "//")
+	}
+	address = removeTrackingParameters(strings.ToLower(scheme) + "://" + remainder)
+	if length := utf8.RuneCountInString(address); length > maxURLLength {
+		return "", fmt.Errorf("%w: %d characters exceed the limit of %d", ErrInvalidURL, length, maxURLLength)
+	}
+
+	parsed, err := url.Parse(address)
+	switch {
+	case err != nil:
+		return "", fmt.Errorf("%w: %w", ErrInvalidURL, err)
+	case !utf8.ValidString(address) || strings.ContainsFunc(address, isInvisible):
+		return "", fmt.Errorf("%w: it contains white space or invalid UTF-8", ErrInvalidURL)
+	case parsed.Hostname() == "" || (!hasScheme && !strings.Contains(parsed.Hostname(), ".")):
+		return "", fmt.Errorf("%w: the host is missing", ErrInvalidURL)
+	case parsed.User != nil:
+		return "", fmt.Errorf("%w: it contains a user name or password", ErrInvalidURL)
+	}
+	return address, nil
+}
+
+// extractURL returns the first URL in text without the punctuation of the
+// sentence around it. Text that is one URL, or holds none, is returned as it is.
+func extractURL(text string) string {
+	address := embeddedURLPattern.FindString(text)
+	isQuoted := strings.IndexAny(text, `<("„“«`) == 0
+	if address == "" || (!isQuoted && !strings.ContainsFunc(text, unicode.IsSpace)) {
+		return text
+	}
+	address = strings.TrimRight(address, ".,;:!?'…")
+	if strings.Count(address, ")") > strings.Count(address, "(") {
+		address = strings.TrimSuffix(address, ")")
+	}
+	return address
+}
+
+func removeTrackingParameters(address string) string {
+	beforeFragment, fragment, hasFragment := strings.Cut(address, "#")
+	result, query, _ := strings.Cut(beforeFragment, "?")
+	parameters := strings.Split(query, "&")
+	if !slices.ContainsFunc(parameters, isTrackingParameter) {
+		return address
+	}
+	if parameters = slices.DeleteFunc(parameters, isTrackingParameter); len(parameters) > 0 {
+		result += "?" + strings.Join(parameters, "&")
+	}
+	if hasFragment {
+		result += "#" + fragment
+	}
+	return result
+}
+
+func isTrackingParameter(parameter string) bool {
+	key, _, _ := strings.Cut(strings.ToLower(parameter), "=")
+	return slices.Contains(trackingKeys, key) || hasAnyPrefix(key, trackingKeyPrefixes)
+}
+
+func isHTTPScheme(scheme string) bool {
+	return strings.EqualFold(scheme, "http") || strings.EqualFold(scheme, "https")
+}
+
+func isInvisible(character rune) bool {
+	return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character)
+}
