@@ -1,0 +1,4 @@
+<resources>
+    <color name="app_accent">#FFAD5C</color>
+    <color name="app_background">#1C1C1E</color>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="ic_launcher_background">#2A2A2A</color>
+</resources>
