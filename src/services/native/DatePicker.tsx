@@ -1,0 +1,29 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import type { Locale } from '../../types/generated';
+import type { DatePickerProps } from '../device.service';
+import { formatCalendarDate, parseCalendarDate } from './calendarDate';
+
+// The week starts on Monday in all three regions, as it does in Iceland.
+const CALENDAR_LOCALES: Record<Locale, string> = {
+  is: 'is-IS',
+  en: 'en-GB',
+  pl: 'pl-PL',
+};
+
+/** The inline iOS calendar. Android uses DatePicker.android.tsx. */
+export default function DatePicker({
+  date,
+  locale,
+  onPick,
+}: DatePickerProps): ReactElement {
+  return (
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      locale={CALENDAR_LOCALES[locale]}
+      value={parseCalendarDate(date)}
+      onValueChange={(_event, value) => onPick(formatCalendarDate(value))}
+    />
+  );
+}
