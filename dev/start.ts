@@ -61,7 +61,7 @@ async function prepareDemoAccount(backend: Backend): Promise<string[]> {
   }
   const lists = await queryDatabase(
     backend.databaseUrl,
-    'SELECT slug, title FROM gift_lists JOIN users ON users.id = owner_id WHERE email = ? ORDER BY title LIMIT 4',
+    'SELECT slug, title FROM lists JOIN users ON users.id = owner_id WHERE email = ? ORDER BY title LIMIT 4',
     [DEMO_EMAIL],
   );
   return lists.map(({ slug, title }) => `${backend.url}/l/${slug}  ${title}`);
