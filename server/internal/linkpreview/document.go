@@ -11,6 +11,8 @@ import (
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/atom"
 	"golang.org/x/net/html/charset"
+
+	"oskastund/server/internal/model"
 )
 
 // maxTextNodeCount bounds the descendants that readText visits, since elements can nest.
@@ -105,10 +107,10 @@ func (d *document) readScript(script *html.Node) {
 
 // resolveURL returns reference as an absolute http(s) URL, or nil.
 func (d *document) resolveURL(reference string) *url.URL {
-	if reference == "" || len(reference) > maxURLLength {
+	if reference == "" || len(reference) > model.MaxURLLength {
 		return nil
 	}
-	base, err := d.url.Parse(truncateText(d.baseHref, maxURLLength))
+	base, err := d.url.Parse(truncateText(d.baseHref, model.MaxURLLength))
 	if err != nil {
 		base = d.url
 	}

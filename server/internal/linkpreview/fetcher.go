@@ -31,7 +31,6 @@ var pageContentTypes = []string{"text/html", "application/xhtml+xml"}
 type Fetcher struct {
 	library   *media.Library
 	transport http.RoundTripper
-	timeout   time.Duration
 }
 
 type fetchResult struct {
@@ -43,7 +42,7 @@ type fetchResult struct {
 // NewFetcher returns a Fetcher that connects only to public addresses and to
 // those within allowedPrefixes.
 func NewFetcher(library *media.Library, allowedPrefixes []netip.Prefix) *Fetcher {
-	return &Fetcher{library: library, transport: newGuardedTransport(allowedPrefixes), timeout: Timeout}
+	return &Fetcher{library: library, transport: newGuardedTransport(allowedPrefixes)}
 }
 
 // FetchPreview reads the page at rawURL within Timeout, without the cache. A
@@ -58,7 +57,7 @@ func (f *Fetcher) FetchPreview(ctx context.Context, rawURL string) (model.LinkPr
 }
 
 func (f *Fetcher) fetchPageAndImage(ctx context.Context, address string) (fetchResult, error) {
-	ctx, cancel := context.WithTimeout(ctx, f.timeout)
+	ctx, cancel := context.WithTimeout(ctx, Timeout)
 	defer cancel()
 
 	product, err := f.fetchProduct(ctx, address)

@@ -3,6 +3,8 @@ package linkpreview
 import (
 	"encoding/json"
 	"strings"
+
+	"oskastund/server/internal/model"
 )
 
 // Shop templates put line breaks inside JSON strings, which JSON forbids.
@@ -51,7 +53,7 @@ func toList(value any) []any {
 func toText(value any) string {
 	switch value := value.(type) {
 	case string:
-		return strings.TrimSpace(truncateText(value, maxURLLength+1))
+		return strings.TrimSpace(truncateText(value, model.MaxURLLength+1))
 	case json.Number:
 		return truncateText(value.String(), maxTextLength)
 	case map[string]any:

@@ -82,6 +82,13 @@ func (m *pageMatcher) selectOffers(offers []offer) []offer {
 	return matches
 }
 
+// isOtherPage reports whether reference is a different page of the same shop.
+func (m *pageMatcher) isOtherPage(reference string) bool {
+	address := m.page.resolveURL(reference)
+	return address != nil && address.Host == m.page.url.Host && !isHomePage(address) &&
+		!slices.Contains(m.paths, normalizePath(address))
+}
+
 func (m *pageMatcher) scoreName(foldedName string) int {
 	score := 0
 	for _, title := range m.foldedTitles {

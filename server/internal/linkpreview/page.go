@@ -7,12 +7,12 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+
+	"oskastund/server/internal/model"
 )
 
 const (
 	maxPageBytes  = 5 << 20
-	maxNameLength = 120
-	maxShopLength = 80
 	maxImageCount = 3
 )
 
@@ -42,7 +42,7 @@ func ParsePage(body []byte, contentType string, pageURL *url.URL) (Product, erro
 	}
 
 	host := getShopHost(pageURL)
-	rule := hostRules[host]
+	rule := findHostRule(page)
 	shop := newShopIdentity(cmp.Or(cleanText(page.meta["og:site_name"]), rule.shop), host)
 	openGraphName := shop.extractProductName(page.meta["og:title"])
 	documentName := shop.extractProductName(page.title)
@@ -65,8 +65,8 @@ func ParsePage(body []byte, contentType string, pageURL *url.URL) (Product, erro
 
 	openGraphImageURL := cmp.Or(page.meta["og:image"], page.meta["og:image:secure_url"], page.meta["og:image:url"])
 	return Product{
-		Name:      truncateText(name, maxNameLength),
-		Shop:      truncateText(shop.name, maxShopLength),
+		Name:      truncateText(name, model.MaxItemNameLength),
+		Shop:      truncateText(shop.name, model.MaxShopLength),
 		PriceISK:  priceISK,
 		ImageURLs: resolveImageURLs(page, jsonLD.imageURL, openGraphImageURL, microdata.imageURL, page.meta["twitter:image"]),
 	}, nil

@@ -5,22 +5,21 @@ import (
 	"regexp"
 	"strconv"
 	"strings"
+
+	"oskastund/server/internal/model"
 )
 
-const (
-	maxPriceISK = 99_999_999
-	// A smaller amount with a fraction, such as 24.99, is a foreign price or a
-	// thousands separator that a shop's template read as a decimal point.
-	minFractionalPriceISK = 100
-)
+// A smaller amount with a fraction, such as 24.99, is a foreign price or a
+// thousands separator that a shop's template read as a decimal point.
+const minFractionalPriceISK = 100
 
 var (
 	// A price is one number with at most a króna sign around it. Ranges and
 	// other currencies' signs do not match.
 	pricePattern = regexp.MustCompile(`^(?i)(?:verð:? ?)?(?:(?:isk|kr)\.? ?)?(\d(?:[\d., ]*\d)?)(?:[.,][-–])? ?(?:kr\.?|krónur)? ?(?:isk)?$`)
-	// Digits in groups of three, then decimals after the other separator.
+	// Digits in groups of three, then decimals. Some themes write 24.990.00.
 	groupedAmountPatterns = []*regexp.Regexp{
-		regexp.MustCompile(`^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d+))?$`),
+		regexp.MustCompile(`^([1-9]\d{0,2}(?:\.\d{3})+)(?:[.,](\d{1,2}))?$`),
 		regexp.MustCompile(`^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?$`),
 		regexp.MustCompile(`^([1-9]\d{0,2}(?: \d{3})+)(?:[.,](\d+))?$`),
 	}
@@ -82,7 +81,7 @@ func parseAmount(text string) int {
 		return 0
 	}
 	amount, err := strconv.ParseFloat(separatorRemover.Replace(parts[1])+"."+parts[2], 64)
-	if err != nil || amount > maxPriceISK || (amount < minFractionalPriceISK && amount != math.Trunc(amount)) {
+	if err != nil || amount > model.MaxPriceISK || (amount < minFractionalPriceISK && amount != math.Trunc(amount)) {
 		return 0
 	}
 	return int(math.Round(amount))

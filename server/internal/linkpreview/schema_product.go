@@ -57,20 +57,27 @@ func (r schemaReader) readProduct() schemaProduct {
 }
 
 // selectProducts returns the nodes that the page's URL or title names. If it
-// names none, it returns them all provided that they describe a single product.
+// names none, it returns them all, provided that they describe a single product
+// that does not link to another page.
 func (r schemaReader) selectProducts() []schemaNode {
 	products, isNamed := selectBestMatches(r.graph.products, func(node schemaNode) int {
-		productIdentity := readIdentity(node, identity{})
-		if offers := r.graph.getNodes(node, "offers"); len(offers) > 0 {
-			productIdentity.url = cmp.Or(productIdentity.url, offers[0].getText("url"))
-		}
-		return r.matcher.scoreIdentity(productIdentity)
+		return r.matcher.scoreIdentity(r.readProductIdentity(node))
 	})
-	hasOtherName := func(node schemaNode) bool { return node.getText("name") != products[0].getText("name") }
-	if !isNamed && slices.ContainsFunc(products, hasOtherName) {
+	isOtherProduct := func(node schemaNode) bool {
+		return node.getText("name") != products[0].getText("name") || r.matcher.isOtherPage(r.readProductIdentity(node).url)
+	}
+	if !isNamed && slices.ContainsFunc(products, isOtherProduct) {
 		return nil
 	}
 	return products
+}
+
+func (r schemaReader) readProductIdentity(product schemaNode) identity {
+	productIdentity := readIdentity(product, identity{})
+	if offers := r.graph.getNodes(product, "offers"); len(offers) > 0 {
+		productIdentity.url = cmp.Or(productIdentity.url, offers[0].getText("url"))
+	}
+	return productIdentity
 }
 
 // readProductOffers returns the offers of product's variants, or its own when

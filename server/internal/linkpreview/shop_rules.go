@@ -24,6 +24,15 @@ var hostRules = map[string]hostRule{
 	},
 }
 
+// findHostRule also tries the canonical host, which covers a shop's other domains.
+func findHostRule(page *document) hostRule {
+	rule, exists := hostRules[getShopHost(page.url)]
+	if canonicalURL := page.resolveURL(page.canonicalURL); !exists && canonicalURL != nil {
+		return hostRules[getShopHost(canonicalURL)]
+	}
+	return rule
+}
+
 func (r hostRule) readPrice(page *document) int {
 	if len(r.nextDataPricePaths) == 0 {
 		return 0

@@ -3,22 +3,19 @@ package linkpreview
 import (
 	"errors"
 	"fmt"
-	"net/url"
 	"regexp"
 	"slices"
 	"strings"
 	"unicode"
-	"unicode/utf8"
+
+	"oskastund/server/internal/model"
 )
 
-const maxURLLength = 2048
-
-// ErrInvalidURL reports input that holds no usable http or https URL.
+// ErrInvalidURL reports input that holds no usable http or https URL. It wraps
+// the model's validation error for the field "url".
 var ErrInvalidURL = errors.New("invalid URL")
 
 var (
-	// A colon before a digit starts a port, and one before a space ends a word.
-	schemePattern       = regexp.MustCompile(`^(?i)([a-z][a-z0-9+.-]*):[^\d\s]`)
 	embeddedURLPattern  = regexp.MustCompile(`(?i)(?:https?://|\bwww\.)[^\s\p{Z}<>"“”„«»]+`)
 	trackingKeyPrefixes = []string{"utm_", "mc_", "mtm_", "pk_", "hsa_"}
 	trackingKeys        = []string{
@@ -32,31 +29,10 @@ var (
 // and without tracking parameters. The rest keeps its order and encoding,
 // because a shop may select a variant by any parameter or by the fragment.
 func NormalizeURL(input string) (string, error) {
-	address := strings.TrimFunc(input, isInvisible)
-	if match := schemePattern.FindStringSubmatch(address); match != nil && !isHTTPScheme(match[1]) {
-		return "", fmt.Errorf("%w: scheme %q is not http or https", ErrInvalidURL, truncateText(match[1], 20))
-	}
-	address = extractURL(address)
-
-	scheme, remainder, hasScheme := strings.Cut(address, "://")
-	if !hasScheme || !isHTTPScheme(scheme) {
-		hasScheme, scheme, remainder = false, "https", strings.TrimPrefix(address, "//")
-	}
-	address = removeTrackingParameters(strings.ToLower(scheme) + "://" + remainder)
-	if length := utf8.RuneCountInString(address); length > maxURLLength {
-		return "", fmt.Errorf("%w: %d characters exceed the limit of %d", ErrInvalidURL, length, maxURLLength)
-	}
-
-	parsed, err := url.Parse(address)
-	switch {
-	case err != nil:
+	address := extractURL(strings.TrimFunc(input, isInvisible))
+	address, err := model.ParseURL(removeTrackingParameters(address))
+	if err != nil {
 		return "", fmt.Errorf("%w: %w", ErrInvalidURL, err)
-	case !utf8.ValidString(address) || strings.ContainsFunc(address, isInvisible):
-		return "", fmt.Errorf("%w: it contains white space or invalid UTF-8", ErrInvalidURL)
-	case parsed.Hostname() == "" || (!hasScheme && !strings.Contains(parsed.Hostname(), ".")):
-		return "", fmt.Errorf("%w: the host is missing", ErrInvalidURL)
-	case parsed.User != nil:
-		return "", fmt.Errorf("%w: it contains a user name or password", ErrInvalidURL)
 	}
 	return address, nil
 }
