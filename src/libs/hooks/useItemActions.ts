@@ -1,0 +1,6 @@
+import type { ItemActions } from '../../services/items.service';
+import { useAccountServices } from './useAccountServices';
+
+export function useItemActions(): ItemActions {
+  return useAccountServices().items;
+}

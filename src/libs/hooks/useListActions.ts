@@ -1,0 +1,6 @@
+import type { ListActions } from '../../services/lists.service';
+import { useAccountServices } from './useAccountServices';
+
+export function useListActions(): ListActions {
+  return useAccountServices().lists;
+}

@@ -1,0 +1,31 @@
+import { atom } from 'jotai';
+import type { IncomingLink } from '../libs/utils/incomingLink.utils';
+import type { Locale, User } from '../types/generated';
+
+export interface SessionState {
+  status: 'restoring' | 'signedOut' | 'signedIn';
+  user: User | null;
+  /** The address of the account whose session the server ended. Its pending edits are kept. */
+  expiredEmail: string | null;
+}
+
+export const sessionAtom = atom<SessionState>({
+  status: 'restoring',
+  user: null,
+  expiredEmail: null,
+});
+
+/** The language that the user picked on this device. */
+export const chosenLocaleAtom = atom<Locale | null>(null);
+
+export const deviceLocaleAtom = atom<Locale>('en');
+
+export const localeAtom = atom(
+  get =>
+    get(chosenLocaleAtom) ??
+    get(sessionAtom).user?.locale ??
+    get(deviceLocaleAtom),
+);
+
+/** The link that waits for sign-in or for the navigator. */
+export const incomingLinkAtom = atom<IncomingLink | null>(null);
