@@ -1,0 +1,160 @@
+package guest
+
+import (
+	"html/template"
+	"slices"
+	"strings"
+
+	"oskastund/server/internal/model"
+)
+
+// aboveFoldCardCount is the number of cards whose images load at once: a phone's first row.
+const aboveFoldCardCount = 2
+
+type bankDetails struct {
+	Account   string
+	Kennitala string
+	Note      string
+}
+
+// listPage is the data of the guest page and the member view.
+type listPage struct {
+	page
+	Slug            string
+	Path            string
+	Version         int64
+	Greeting        string
+	Bank            *bankDetails
+	IsArchived      bool
+	IsMemberView    bool
+	IsFullyReserved bool
+	Cards           template.HTML
+	personalization
+}
+
+// personalization is all that differs between two guests' pages in one language.
+type personalization struct {
+	Own          *ownReservations
+	Confirmation *confirmation
+	Filter       listFilter
+	IsCancelled  bool
+}
+
+type renderedCard struct {
+	view cardView
+	html string
+}
+
+// renderedList is one content version of a list in one language. It is immutable, and holds no guest's state.
+type renderedList struct {
+	list  model.GiftList
+	cards []renderedCard
+	// basePage lacks Cards and personalization.
+	basePage listPage
+	// gzipPage is the complete page without personalization.
+	gzipPage []byte
+}
+
+// renderList takes the unchanged cards from previous, which may be nil.
+func renderList(key listKey, list model.GuestList, publicURL string, previous *renderedList) (*renderedList, error) {
+	cards, err := renderCards(key, list, previous)
+	if err != nil {
+		return nil, err
+	}
+	rendered := &renderedList{list: list.GiftList, cards: cards, basePage: newListPage(key, list.GiftList, publicURL)}
+	rendered.basePage.IsFullyReserved = !slices.ContainsFunc(cards, func(card renderedCard) bool { return card.view.Remaining > 0 })
+
+	sharedPage, err := rendered.buildPage(personalization{})
+	if err != nil {
+		return nil, err
+	}
+	html, err := renderTemplate(key.language, "list", sharedPage)
+	if err != nil {
+		return nil, err
+	}
+	rendered.gzipPage = compressGzip(html)
+	return rendered, nil
+}
+
+func renderCards(key listKey, list model.GuestList, previous *renderedList) ([]renderedCard, error) {
+	previousCards := map[string]*renderedCard{}
+	if previous != nil {
+		for index, card := range previous.cards {
+			previousCards[card.view.ID] = &previous.cards[index]
+		}
+	}
+	cards := make([]renderedCard, len(list.Items))
+	for index, item := range list.Items {
+		view := cardView{
+			itemView:    newItemView(key.language, item.Item),
+			Remaining:   item.Quantity - item.ReservedUnits,
+			IsReadOnly:  list.Status == model.ListArchived,
+			IsPreview:   key.isMemberView,
+			IsAboveFold: index < aboveFoldCardCount,
+		}
+		if key.isMemberView {
+			view.Remaining = item.Quantity
+		}
+		if card := previousCards[item.ID]; card != nil && card.view == view {
+			cards[index] = *card
+			continue
+		}
+		html, err := renderCard(view, nil)
+		if err != nil {
+			return nil, err
+		}
+		cards[index] = renderedCard{view: view, html: string(html)}
+	}
+	return cards, nil
+}
+
+func newListPage(key listKey, list model.GiftList, publicURL string) listPage {
+	// The language links are relative, because the member view has two addresses.
+	data := listPage{
+		page:         newThemedPage(key.language, list, "?"),
+		Slug:         list.Slug,
+		Path:         getListPath(list.Slug),
+		Version:      list.ContentVersion,
+		Greeting:     getValueOrZero(list.Greeting),
+		IsArchived:   list.Status == model.ListArchived,
+		IsMemberView: key.isMemberView,
+	}
+	data.LinkCard = buildLinkCardTags(key.language, buildLinkCard(key.language, list), list.ShareURL(publicURL))
+	if list.BankAccount != nil && list.BankKennitala != nil {
+		kennitala := *list.BankKennitala
+		data.Bank = &bankDetails{Account: *list.BankAccount, Kennitala: kennitala[:6] + "-" + kennitala[6:], Note: getValueOrZero(list.BankNote)}
+	}
+	return data
+}
+
+// buildPage renders only the cards on which the guest holds reservations.
+func (l *renderedList) buildPage(personal personalization) (listPage, error) {
+	reservationsByItemID := personal.Own.groupByItemID()
+	cards := make([]string, len(l.cards))
+	for index, card := range l.cards {
+		cards[index] = card.html
+		if reservations := reservationsByItemID[card.view.ID]; reservations != nil {
+			html, err := renderCard(card.view, reservations)
+			if err != nil {
+				return listPage{}, err
+			}
+			cards[index] = string(html)
+		}
+	}
+	data := l.basePage
+	data.Cards, data.personalization = template.HTML(strings.Join(cards, "")), personal
+	if personal.IsCancelled {
+		data.Toast = translate(data.Language, "own.cancelled")
+	}
+	return data, nil
+}
+
+func (l *renderedList) findCard(itemID string) (card cardView, isFound bool) {
+	index := slices.IndexFunc(l.cards, func(card renderedCard) bool { return card.view.ID == itemID })
+	if index < 0 {
+		return cardView{}, false
+	}
+	return l.cards[index].view, true
+}
+
+func getListPath(slug string) string { return "/l/" + slug }

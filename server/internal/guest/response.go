@@ -1,0 +1,83 @@
+package guest
+
+import (
+	"bytes"
+	"net/http"
+	"strconv"
+	"strings"
+	"sync"
+
+	"github.com/klauspost/compress/gzip"
+
+	"oskastund/server/internal/model"
+)
+
+var gzipWriters = sync.Pool{New: func() any { return gzip.NewWriter(nil) }}
+
+// pageData is any type that embeds page.
+type pageData interface {
+	getLanguage() model.Locale
+}
+
+// writePage renders the template called name. It writes nothing when that fails.
+func writePage(w http.ResponseWriter, r *http.Request, status int, name string, data pageData) error {
+	body, err := renderTemplate(data.getLanguage(), name, data)
+	if err != nil {
+		return err
+	}
+	isCompressed := acceptsGzip(r)
+	if isCompressed {
+		body = compressGzip(body)
+	}
+	writeHTML(w, status, body, isCompressed)
+	return nil
+}
+
+func writeHTML(w http.ResponseWriter, status int, body []byte, isCompressed bool) {
+	header := w.Header()
+	header.Set("Content-Type", "text/html; charset=utf-8")
+	header.Set("Content-Security-Policy", contentSecurityPolicy)
+	header.Set("Referrer-Policy", "same-origin")
+	header.Set("X-Robots-Tag", "noindex")
+	header.Set("Cache-Control", "private, no-store")
+	writeBody(w, status, body, isCompressed)
+}
+
+func writeBody(w http.ResponseWriter, status int, body []byte, isCompressed bool) {
+	header := w.Header()
+	header.Set("X-Content-Type-Options", "nosniff")
+	header.Set("Vary", "Accept-Encoding")
+	header.Set("Content-Length", strconv.Itoa(len(body)))
+	if isCompressed {
+		header.Set("Content-Encoding", "gzip")
+	}
+	w.WriteHeader(status)
+	_, _ = w.Write(body) // An error means that the client has gone.
+}
+
+func writeRedirect(w http.ResponseWriter, location string) {
+	w.Header().Set("Location", location)
+	w.Header().Set("Cache-Control", "private, no-store")
+	w.WriteHeader(http.StatusSeeOther)
+}
+
+func acceptsGzip(r *http.Request) bool {
+	for entry := range strings.SplitSeq(r.Header.Get("Accept-Encoding"), ",") {
+		coding, quality, hasQuality := strings.Cut(strings.ReplaceAll(entry, " ", ""), ";q=")
+		if coding == "gzip" {
+			return !hasQuality || strings.Trim(quality, "0.") != ""
+		}
+	}
+	return false
+}
+
+func compressGzip(content []byte) []byte {
+	writer := gzipWriters.Get().(*gzip.Writer)
+	defer gzipWriters.Put(writer)
+	var output bytes.Buffer
+	writer.Reset(&output)
+	// Writing to a bytes.Buffer cannot fail.
+	_, _ = writer.Write(content)
+	_ = writer.Close()
+	return output.Bytes()
+}

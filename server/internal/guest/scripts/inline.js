@@ -1,0 +1,10 @@
+{
+  const { classList } = document.documentElement;
+  const showHeading = () => classList.remove('is-font-loading');
+  classList.add('has-script', 'is-font-loading');
+  Promise.all([...document.fonts].map(font => font.load())).then(
+    showHeading,
+    showHeading,
+  );
+  setTimeout(showHeading, 1500);
+}

@@ -1,0 +1,71 @@
+package guest
+
+import (
+	"crypto/sha256"
+	"embed"
+	"encoding/base64"
+	"html/template"
+	"regexp"
+	"strings"
+
+	"oskastund/server/internal/model"
+	"oskastund/server/internal/theme"
+)
+
+//go:embed styles/*.css
+var styleFiles embed.FS
+
+// themeStyle is what a page inlines for its theme, so that the first response can be painted.
+type themeStyle struct {
+	CSS       template.CSS
+	FontURL   string
+	HeroColor string
+}
+
+var (
+	commentOrIndentationPattern = regexp.MustCompile(`(?s)/\*.*?\*/|\n\s*`)
+
+	themeStyles = buildThemeStyles()
+	// inlineScript runs before the first paint. It hides the heading until its font has loaded,
+	// so that the change of font shifts nothing.
+	inlineScript          = string(mustReadFile(scriptFiles, "scripts/inline.js"))
+	contentSecurityPolicy = buildContentSecurityPolicy()
+)
+
+func buildThemeStyles() map[model.Theme]themeStyle {
+	sharedCSS := mustConcatenateFiles(styleFiles, "styles/*.css") + buildPriceFilterCSS()
+	styles := map[model.Theme]themeStyle{}
+	for _, name := range theme.Names() {
+		themeCSS := strings.ReplaceAll(string(mustReadFile(theme.Assets, name+".css")), "url(", "url("+getStaticURL(""))
+		styles[model.Theme(name)] = themeStyle{
+			CSS:       template.CSS(commentOrIndentationPattern.ReplaceAllString(themeCSS+sharedCSS, " ")),
+			FontURL:   getStaticURL(name + ".woff2"),
+			HeroColor: theme.Find(name).HeroColor,
+		}
+	}
+	return styles
+}
+
+// buildContentSecurityPolicy allows the style of every theme, because a live update can change the theme.
+func buildContentSecurityPolicy() string {
+	var styleSources []string
+	for _, name := range model.Themes {
+		styleSources = append(styleSources, formatHashSource(string(themeStyles[name].CSS)))
+	}
+	return strings.Join([]string{
+		"default-src 'none'",
+		"script-src 'self' " + formatHashSource(inlineScript),
+		"style-src " + strings.Join(styleSources, " "),
+		"img-src 'self'",
+		"font-src 'self'",
+		"connect-src 'self'",
+		"form-action 'self'",
+		"base-uri 'none'",
+		"frame-ancestors 'none'",
+	}, "; ")
+}
+
+func formatHashSource(content string) string {
+	hash := sha256.Sum256([]byte(content))
+	return "'sha256-" + base64.StdEncoding.EncodeToString(hash[:]) + "'"
+}

@@ -1,0 +1,265 @@
+:root {
+  --text-color: #2a2a2a;
+  --muted-color: #5f5f66;
+  --border-color: #e4e2de;
+  --error-color: #b3261e;
+  --tint-color: color-mix(in srgb, var(--accent-color) 6%, #fff);
+  --shadow: 0 1px 2px #0000000f, 0 4px 14px #0000000a;
+  --control-radius: min(var(--radius), 14px);
+  color-scheme: only light;
+  text-size-adjust: 100%;
+  -webkit-text-size-adjust: 100%;
+  /* The script anchors the scroll position itself, the same way in every browser. */
+  overflow-anchor: none;
+  scrollbar-gutter: stable;
+}
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+body {
+  font:
+    1rem/1.4 system-ui,
+    -apple-system,
+    'Segoe UI',
+    Roboto,
+    sans-serif;
+  color: var(--text-color);
+  background: var(--page-color);
+  overflow-wrap: anywhere;
+}
+a {
+  color: inherit;
+  text-underline-offset: 0.18em;
+}
+button,
+input,
+select,
+textarea {
+  font: inherit;
+  color: inherit;
+}
+button,
+summary,
+select {
+  cursor: pointer;
+  touch-action: manipulation;
+}
+:focus-visible {
+  outline: 3px solid var(--accent-color);
+  outline-offset: 2px;
+}
+.sprite,
+html:not(.has-script) .needs-script {
+  display: none;
+}
+.visually-hidden {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
+.icon {
+  flex: none;
+  width: 1.5em;
+  height: 1.5em;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.7;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+#page {
+  display: flex;
+  flex-direction: column;
+  min-height: 100svh;
+}
+main {
+  flex: 1;
+  width: 100%;
+  margin: 0 auto;
+  padding: 0.875rem max(0.875rem, env(safe-area-inset-right)) 0
+    max(0.875rem, env(safe-area-inset-left));
+}
+.wide {
+  max-width: 72rem;
+}
+.narrow {
+  max-width: 34rem;
+  padding-top: 1.5rem;
+}
+
+/* The hero's height depends on the title's length only, so the arriving font shifts nothing. */
+.theme-hero {
+  position: relative;
+  display: grid;
+  place-items: center;
+  text-align: center;
+  min-height: clamp(14.5rem, 26vw, 20rem);
+  --title-size: clamp(2.25rem, 10vw, 4rem);
+}
+.title-medium {
+  --title-size: clamp(1.75rem, 8vw, 3.5rem);
+  min-height: clamp(17rem, 26vw, 21rem);
+}
+.title-long {
+  --title-size: clamp(1.375rem, 6.2vw, 2.75rem);
+  min-height: 21rem;
+}
+.hero-text {
+  max-width: 50rem;
+  padding-top: 0.75rem;
+}
+.is-font-loading .hero-text {
+  visibility: hidden;
+}
+h1 {
+  font: var(--heading-weight) var(--title-size) / 1.12 var(--heading-font);
+  text-wrap: balance;
+}
+.eyebrow {
+  margin-bottom: 0.5rem;
+  font-size: 0.8125rem;
+  font-weight: 500;
+  letter-spacing: 0.2em;
+  text-transform: uppercase;
+}
+.subtitle {
+  margin-top: 0.5rem;
+  font-size: clamp(1rem, 2vw, 1.125rem);
+  letter-spacing: 0.02em;
+}
+.languages {
+  position: absolute;
+  top: 0;
+  left: 50%;
+  translate: -50%;
+  display: flex;
+}
+.languages a {
+  display: grid;
+  place-items: center;
+  min-width: 2.75rem;
+  height: 2.75rem;
+  font-size: 0.875rem;
+  text-decoration: none;
+}
+.languages [aria-current] {
+  font-weight: 700;
+  text-decoration: underline;
+  text-underline-offset: 0.4em;
+}
+.languages :focus-visible {
+  outline-color: currentColor;
+  outline-offset: -3px;
+}
+
+footer {
+  display: grid;
+  justify-items: center;
+  padding: 3rem 1rem max(1rem, env(safe-area-inset-bottom));
+  color: var(--muted-color);
+  font-size: 0.875rem;
+  text-align: center;
+}
+footer a {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-height: 2.75rem;
+}
+.brand {
+  color: var(--text-color);
+  font-size: 1.0625rem;
+  font-weight: 700;
+  text-decoration: none;
+}
+
+.surface {
+  background: #fff;
+  border-radius: var(--radius);
+  box-shadow: var(--shadow);
+}
+.hint,
+.summary,
+.note {
+  color: var(--muted-color);
+  font-size: 0.875rem;
+}
+.note {
+  white-space: pre-line;
+}
+.is-centered {
+  text-align: center;
+}
+.notice {
+  display: grid;
+  justify-items: center;
+  align-content: start;
+  gap: 1rem;
+  padding: 2rem 1.5rem;
+  text-align: center;
+  font-size: 1.0625rem;
+}
+.notice > .icon {
+  box-sizing: content-box;
+  width: 2rem;
+  height: 2rem;
+  padding: 1.125rem;
+  border-radius: 50%;
+  color: var(--accent-color);
+  background: color-mix(in srgb, var(--accent-color) 10%, #fff);
+  stroke-width: 1.5;
+}
+.notice :is(h2, h3),
+.prose h2,
+.confirmation h2 {
+  font: var(--heading-weight) 1.5rem/1.2 var(--heading-font);
+}
+.notice :is(h2, h3) + p {
+  margin-top: -0.5rem;
+  color: var(--muted-color);
+}
+.features {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(16rem, 100%), 1fr));
+  gap: 1rem;
+  margin: 1rem 0;
+}
+.prose {
+  padding: 1.5rem;
+  line-height: 1.55;
+}
+.prose h2 {
+  margin: 1.75rem 0 0.5rem;
+  font-size: 1.25rem;
+  color: var(--accent-color);
+}
+
+#toast {
+  position: fixed;
+  z-index: 2;
+  left: 50%;
+  bottom: max(1.5rem, env(safe-area-inset-bottom));
+  translate: -50%;
+  width: max-content;
+  max-width: calc(100% - 2rem);
+  pointer-events: none;
+}
+#toast:not(:empty) {
+  padding: 0.875rem 1.25rem;
+  border-radius: 0.75rem;
+  color: #fff;
+  background: var(--text-color);
+  box-shadow: 0 6px 24px #0004;
+}
+html:not(.has-script) #toast {
+  animation: hide 0s 6s forwards;
+}
+@keyframes hide {
+  to {
+    visibility: hidden;
+  }
+}

@@ -1,0 +1,428 @@
+.greeting {
+  max-width: 40rem;
+  margin: 0 auto;
+  padding: 1rem 1rem 1.75rem;
+  font-size: 1.0625rem;
+  line-height: 1.6;
+  text-align: center;
+  white-space: pre-line;
+  text-wrap: pretty;
+}
+.greeting::after {
+  content: '';
+  display: block;
+  width: 3rem;
+  height: 1px;
+  margin: 1.25rem auto 0;
+  background: var(--accent-color);
+}
+
+.banner,
+.panel {
+  margin-bottom: 0.75rem;
+  border-radius: var(--radius);
+  background: #fff;
+  box-shadow: var(--shadow);
+}
+.banner {
+  display: flex;
+  gap: 0.75rem;
+  padding: 1rem;
+  border: 1.5px solid var(--accent-color);
+}
+.banner h2 {
+  font-size: 1.0625rem;
+}
+.banner .hint {
+  margin-top: -0.5rem;
+}
+.banner > .icon,
+summary > .icon:first-child {
+  color: var(--accent-color);
+}
+summary {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  min-height: 3.375rem;
+  padding: 0.5rem 1rem;
+  border-radius: var(--radius);
+  font-weight: 600;
+  list-style: none;
+}
+summary::-webkit-details-marker {
+  display: none;
+}
+summary span {
+  flex: 1;
+}
+[open] > summary > .icon:last-child {
+  rotate: 180deg;
+}
+.count {
+  min-width: 1.5rem;
+  padding: 0 0.375rem;
+  border-radius: 1rem;
+  color: #fff;
+  background: var(--accent-color);
+  font-size: 0.875rem;
+  line-height: 1.5rem;
+  text-align: center;
+}
+.panel-body,
+.reservations {
+  display: grid;
+  gap: 1rem;
+}
+.panel-body {
+  padding: 1rem;
+}
+.panel .panel-body {
+  padding-top: 0.25rem;
+}
+.panel-body > .note {
+  font-size: 1rem;
+}
+.reservation {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: end;
+  gap: 0.5rem 0.75rem;
+}
+.reservation-text {
+  flex: 1 1 8rem;
+}
+.reservation .name {
+  font-weight: 600;
+}
+.is-removed .name {
+  color: var(--muted-color);
+  text-decoration: line-through;
+}
+.removed,
+.closed {
+  color: var(--error-color);
+  font-size: 0.875rem;
+}
+
+.toolbar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.625rem 2rem;
+  margin-bottom: 0.75rem;
+}
+#filters {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.5rem;
+  max-width: 100%;
+}
+.chip,
+.select-chip {
+  position: relative;
+  display: flex;
+  align-items: center;
+}
+.chip,
+.select-chip select {
+  min-height: 2.75rem;
+  padding: 0 0.9375rem;
+  border: 1px solid #cfccc6;
+  border-radius: 2rem;
+  background: #fff;
+  font-size: 0.9375rem;
+  font-weight: 500;
+}
+.chip input {
+  position: absolute;
+  inset: -1px;
+  width: auto;
+  height: auto;
+  border-radius: inherit;
+  appearance: none;
+  cursor: pointer;
+}
+.select-chip select {
+  max-width: 100%;
+  padding-right: 2rem;
+  appearance: none;
+  field-sizing: content;
+}
+.select-chip option {
+  color: var(--text-color);
+  background: #fff;
+}
+.select-chip .icon {
+  position: absolute;
+  right: 0.75rem;
+  width: 1rem;
+  stroke-width: 2.4;
+  pointer-events: none;
+}
+.select-chip:has(:checked:not([value=''])) {
+  color: #fff;
+}
+.chip:has(:checked),
+.select-chip:has(:checked:not([value=''])) select {
+  color: #fff;
+  background: var(--accent-color);
+  border-color: var(--accent-color);
+}
+.status {
+  display: grid;
+  align-items: center;
+  color: var(--muted-color);
+  font-size: 0.875rem;
+}
+.status p {
+  grid-area: 1/1;
+}
+.status-complete {
+  color: var(--accent-color);
+  font-weight: 600;
+}
+.status:not(.is-complete) .status-complete,
+.is-complete .status-open {
+  visibility: hidden;
+}
+
+#cards {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(10rem, 100%), 1fr));
+  gap: 0.75rem;
+  padding: 0;
+  list-style: none;
+}
+.card {
+  display: flex;
+  flex-direction: column;
+  overflow: hidden;
+  border-radius: var(--radius);
+  background: #fff;
+  box-shadow: var(--shadow);
+  scroll-margin-top: 25vh;
+}
+.tile,
+.thumbnail {
+  position: relative;
+  display: grid;
+  place-items: center;
+  flex: none;
+  background: var(--tint-color);
+}
+.tile {
+  order: -1;
+  aspect-ratio: 5/4;
+}
+/* Multiplying blends a photo's white background into the tile. */
+.tile img,
+.thumbnail img {
+  position: absolute;
+  inset: 8%;
+  width: 84%;
+  height: 84%;
+  object-fit: contain;
+  mix-blend-mode: multiply;
+}
+.tile > .icon,
+.thumbnail > .icon {
+  width: 40%;
+  height: 40%;
+  color: var(--accent-color);
+  opacity: 0.45;
+  stroke-width: 1;
+}
+.thumbnail {
+  width: 4rem;
+  height: 4rem;
+  border-radius: var(--control-radius);
+}
+.badge {
+  position: absolute;
+  top: 0.5rem;
+  left: 0.5rem;
+  display: flex;
+  align-items: center;
+  gap: 0.25rem;
+  max-width: calc(100% - 1rem);
+  padding: 0.1875rem 0.5625rem 0.1875rem 0.4375rem;
+  border-radius: 1rem;
+  color: var(--accent-color);
+  background: #fff;
+  box-shadow: var(--shadow);
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+.badge .icon {
+  width: 1em;
+  height: 1em;
+}
+.reserve-more {
+  position: absolute;
+  right: 0.375rem;
+  bottom: 0.375rem;
+  display: grid;
+  place-items: center;
+  width: 2.75rem;
+  height: 2.75rem;
+  padding: 0;
+  border: 0;
+  border-radius: 50%;
+  color: #fff;
+  background: var(--accent-color);
+}
+.card-body {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 0.125rem;
+  padding: 0.75rem 0.625rem 0.625rem;
+}
+.card h3 {
+  font-size: 1rem;
+  font-weight: 600;
+  line-height: 1.25;
+}
+.shop {
+  color: var(--muted-color);
+  font-size: 0.875rem;
+}
+.shop a {
+  position: relative;
+  display: inline-block;
+}
+.shop a::after {
+  content: '';
+  position: absolute;
+  inset: -0.75rem -1.5rem -0.75rem -0.5rem;
+}
+.shop .icon {
+  width: 1.1em;
+  height: 1.1em;
+  margin-left: 0.125rem;
+  vertical-align: -0.2em;
+}
+.card .note {
+  font-style: italic;
+}
+.facts {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  margin-top: auto;
+  padding-top: 0.25rem;
+  font-size: 0.9375rem;
+}
+/* A constant box keeps the card's height the same for every remaining quantity. */
+.remaining {
+  min-width: 3.6em;
+  color: var(--muted-color);
+  font-size: 0.875rem;
+  text-align: right;
+  white-space: nowrap;
+}
+.remaining::before {
+  content: '\200b' / '';
+}
+.remaining:lang(pl) {
+  min-width: 5em;
+}
+.card .button {
+  margin-top: 0.375rem;
+  padding-inline: 0.25rem;
+}
+.card .is-outlined {
+  font-size: 0.875rem;
+}
+.is-reserved {
+  color: var(--muted-color);
+  box-shadow: 0 1px 2px #0000000f;
+}
+.is-reserved .tile {
+  background: #f3f3f4;
+}
+.is-reserved .tile > :is(img, .icon),
+.is-removed .thumbnail {
+  filter: grayscale(1);
+  opacity: 0.45;
+}
+.is-reserved .badge {
+  color: var(--muted-color);
+}
+.is-own {
+  box-shadow:
+    0 0 0 1.5px var(--accent-color),
+    var(--shadow);
+}
+
+/* The filters are CSS, so they need no script. A pinned card was reserved while it was on display. */
+#list:has(#available-only:checked) .is-reserved:not([data-pinned]) {
+  display: none;
+}
+#no-match {
+  display: none;
+}
+#list:has(#available-only:checked):not(
+    :has(.card:is(:not(.is-reserved), [data-pinned]))
+  )
+  #no-match {
+  display: grid;
+}
+
+@media (max-width: 22.49em) {
+  .card {
+    flex-direction: row;
+  }
+  .tile {
+    width: 38%;
+    aspect-ratio: auto;
+  }
+  .card-body {
+    min-width: 0;
+    padding-left: 0.75rem;
+  }
+  .badge {
+    top: 0.375rem;
+    left: 0.25rem;
+    max-width: calc(100% - 0.5rem);
+    padding-inline: 0.375rem;
+    font-size: 0.6875rem;
+    line-height: 1.15;
+  }
+}
+@media (min-width: 44em) {
+  main.wide {
+    padding: 1.5rem 1.5rem 0;
+  }
+  .greeting {
+    padding-bottom: 2rem;
+    font-size: 1.1875rem;
+  }
+  .toolbar {
+    margin: 1.25rem 0;
+  }
+  .status {
+    text-align: right;
+  }
+  #cards {
+    grid-template-columns: repeat(auto-fill, minmax(13.5rem, 1fr));
+    gap: 1.25rem;
+  }
+  .card-body {
+    padding: 1rem;
+  }
+  .card h3 {
+    font-size: 1.0625rem;
+  }
+  #bank .panel-body {
+    grid-template-columns: 1fr 1fr;
+    column-gap: 3rem;
+  }
+  #bank .note {
+    grid-column: 1/-1;
+  }
+}

@@ -1,0 +1,53 @@
+package guest
+
+import (
+	"bytes"
+	"embed"
+	"fmt"
+	"html/template"
+	"strings"
+
+	"oskastund/server/internal/locale"
+	"oskastund/server/internal/model"
+)
+
+//go:embed templates/*.html
+var templateFiles embed.FS
+
+// templates holds one set per language, with the translation functions bound to it.
+var templates = mustParseTemplates()
+
+func mustParseTemplates() map[model.Locale]*template.Template {
+	// The templates break lines only between tags, where the page needs no white space.
+	source := strings.ReplaceAll(mustConcatenateFiles(templateFiles, "templates/*.html"), "\n", "")
+	sets := map[model.Locale]*template.Template{}
+	for _, language := range model.Locales {
+		sets[language] = template.Must(template.New("").Funcs(buildTemplateFunctions(language)).Parse(source))
+	}
+	return sets
+}
+
+func buildTemplateFunctions(language model.Locale) template.FuncMap {
+	priceOptions := buildPriceOptions(language)
+	return template.FuncMap{
+		"t":      func(messageID string) string { return translate(language, messageID) },
+		"tCount": func(messageID string, count int) string { return translateCount(language, messageID, count) },
+		"tName": func(messageID, name string) string {
+			return messages.Translate(language, messageID, locale.Data{"Name": name})
+		},
+		"icon": func(name string) template.HTML {
+			return template.HTML(`<svg class="icon" aria-hidden="true"><use href="#` + name + `"/></svg>`)
+		},
+		"staticURL":    getStaticURL,
+		"inlineScript": func() template.JS { return template.JS(inlineScript) },
+		"priceOptions": func() []priceOption { return priceOptions },
+	}
+}
+
+func renderTemplate(language model.Locale, name string, data any) ([]byte, error) {
+	var output bytes.Buffer
+	if err := templates[language].ExecuteTemplate(&output, name, data); err != nil {
+		return nil, fmt.Errorf("render template %q: %w", name, err)
+	}
+	return output.Bytes(), nil
+}
