@@ -19,10 +19,6 @@ const (
 // handler writes a response, or returns an error before it has written anything.
 type handler func(w http.ResponseWriter, r *http.Request) error
 
-func failWith(err error) handler {
-	return func(http.ResponseWriter, *http.Request) error { return err }
-}
-
 // handle bounds the request's duration and body, and turns an error or a panic into an error page.
 func (s *Server) handle(next handler) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
@@ -57,14 +53,14 @@ func parseForm(r *http.Request) error {
 	return errMalformedForm
 }
 
-func (s *Server) rejectCrossOriginWrites(next http.Handler) http.Handler {
+func (s *Server) buildCrossOriginProtection() *http.CrossOriginProtection {
 	protection := http.NewCrossOriginProtection()
-	protection.SetDenyHandler(s.handle(failWith(errCrossOrigin)))
+	protection.SetDenyHandler(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) { s.writeError(w, r, errCrossOrigin) }))
 	// A proxy may rewrite the Host header, against which older browsers' Origin is checked.
 	if err := protection.AddTrustedOrigin(s.publicURL); err != nil {
 		s.logger.Warn("PUBLIC_URL is not an origin", "error", err)
 	}
-	return protection.Handler(next)
+	return protection
 }
 
 func (s *Server) limitRate(limiter *ratelimit.Limiter) func(http.Handler) http.Handler {

@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/go-chi/chi/v5"
-	"github.com/go-chi/chi/v5/middleware"
 
 	"oskastund/server/internal/auth"
 	"oskastund/server/internal/clientip"
@@ -36,7 +35,7 @@ type Options struct {
 	Logger    *slog.Logger
 }
 
-// Server is the http.Handler of every web page.
+// Server handles every web page.
 type Server struct {
 	store     *store.Store
 	signer    *auth.Signer
@@ -45,7 +44,6 @@ type Server struct {
 	isHTTPS   bool
 	logger    *slog.Logger
 
-	router    http.Handler
 	lists     *listCache
 	linkCards *linkCardCache
 	passwords *passwordChecker
@@ -54,7 +52,7 @@ type Server struct {
 
 // NewServer returns a Server. Its event streams report changes while Run is running.
 func NewServer(options Options) *Server {
-	s := &Server{
+	return &Server{
 		store:     options.Store,
 		signer:    options.Signer,
 		clientIP:  options.ClientIP,
@@ -66,20 +64,19 @@ func NewServer(options Options) *Server {
 		passwords: newPasswordChecker(options.Store, options.Signer),
 		versions:  newVersionWatcher(options.Store, options.Logger),
 	}
-	s.router = s.buildRouter()
-	return s
 }
 
-func (s *Server) ServeHTTP(w http.ResponseWriter, r *http.Request) { s.router.ServeHTTP(w, r) }
+// ServeNotFound responds with the HTML page for an unknown address.
+func (s *Server) ServeNotFound(w http.ResponseWriter, r *http.Request) {
+	s.writeError(w, r, errPageNotFound)
+}
 
 // Run watches the lists that have event streams. When ctx ends, it ends the streams and returns.
 func (s *Server) Run(ctx context.Context) { s.versions.run(ctx) }
 
-func (s *Server) buildRouter() http.Handler {
-	router := chi.NewRouter()
-	router.Use(middleware.StripSlashes, middleware.GetHead, s.rejectCrossOriginWrites)
-	router.NotFound(s.handle(failWith(errPageNotFound)))
-	router.MethodNotAllowed(s.handle(failWith(errPageNotFound)))
+// Routes registers the pages on parent.
+func (s *Server) Routes(parent chi.Router) {
+	router := parent.With(s.buildCrossOriginProtection().Handler)
 
 	router.Get("/", s.handle(s.showHome))
 	router.Get("/privacy", s.handle(s.showPrivacy))
@@ -87,6 +84,7 @@ func (s *Server) buildRouter() http.Handler {
 	router.Get("/static/{version}/{name}", s.handle(serveStaticFile))
 
 	router.Get("/l/{slug}", s.handle(s.showList))
+	router.Get("/l/{slug}/", s.handle(s.redirectToList))
 	router.Get("/l/{slug}/events", s.streamEvents)
 	router.Get("/l/{slug}/og-image.jpg", s.handle(s.serveLinkCard))
 	router.Get("/l/{slug}/reserve", s.handle(s.requireGuest(s.showReserveForm)))
@@ -102,5 +100,4 @@ func (s *Server) buildRouter() http.Handler {
 	reservations.Post("/l/{slug}/reserve", s.handle(s.requireGuest(s.reserveItem)))
 	reservations.Post("/reservations/{id}/cancel", s.handle(s.submitCancelForm))
 	reservations.Delete("/reservations/{id}", s.handle(s.deleteReservation))
-	return router
 }

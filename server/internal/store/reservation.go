@@ -15,6 +15,9 @@ func (s *Store) ReserveItem(ctx context.Context, reservation model.Reservation) 
 	if err := reservation.Normalize(); err != nil {
 		return err
 	}
+	if !model.IsID(reservation.ItemID) {
+		return model.ErrItemNotFound
+	}
 	return s.writeListAsGuest(ctx, reservation.ListID, func(tx *sqlx.Tx, list model.GiftList) error {
 		existing, err := findReservation(ctx, tx, reservation.ID)
 		switch {
