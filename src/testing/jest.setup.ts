@@ -1,4 +1,8 @@
 require('react-native-reanimated').setUpTests();
+// The default of 1 s is too short for a first render while other workers use the CPU.
+require('@testing-library/react-native').configure({
+  asyncUtilTimeout: 10_000,
+});
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useColors } from '../libs/hooks/useColors';
+import { PILL_RADIUS } from '../libs/layout';
+import AppText from './AppText';
+import Illustration, { type IllustrationName } from './Illustration';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+/** Centres itself in the free height of a scrolling parent. */
+export default function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  const colors = useColors();
+  const { height } = useWindowDimensions();
+  const diameter = height < SHORT_WINDOW_HEIGHT ? 104 : 160;
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.circle,
+          {
+            width: diameter,
+            height: diameter,
+            backgroundColor: colors.accentTint,
+          },
+        ]}
+      >
+        <Illustration name={illustration} size={diameter * 0.6} />
+      </View>
+      <AppText role="heading" variant="section" isCentered>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText variant="detail" color="mutedText" isCentered>
+          {message}
+        </AppText>
+      ) : null}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 380,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 20,
+    paddingTop: 16,
+    paddingBottom: 32,
+  },
+  circle: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 14,
+    borderRadius: PILL_RADIUS,
+  },
+  actions: { gap: 10, marginTop: 16 },
+});

@@ -1,0 +1,9 @@
+export const GUTTER = 16;
+export const RADIUS = 12;
+export const SHEET_RADIUS = 24;
+export const PILL_RADIUS = 999;
+export const CONTROL_HEIGHT = 52;
+export const HEADER_HEIGHT = 56;
+export const TOUCH_TARGET = 44;
+export const PRESSED_OPACITY = 0.6;
+export const DISABLED_OPACITY = 0.4;
