@@ -135,20 +135,31 @@ func getAttribute(element *html.Node, key string) string {
 	return value
 }
 
-// readText returns the start of element's text, without that of its scripts and styles.
+// readText returns the start of element's text, without scripts, styles and struck-out text.
 func readText(element *html.Node) string {
 	var text strings.Builder
 	nodeCount := 0
-	for node := range element.Descendants() {
-		if nodeCount++; nodeCount > maxTextNodeCount {
-			break
-		}
-		switch {
-		case node.DataAtom == atom.Br:
-			text.WriteByte(' ')
-		case node.Type == html.TextNode && node.Parent.DataAtom != atom.Script && node.Parent.DataAtom != atom.Style:
-			text.WriteString(truncateText(node.Data, maxTextLength))
+	var appendChildren func(parent *html.Node)
+	appendChildren = func(parent *html.Node) {
+		for node := range parent.ChildNodes() {
+			nodeCount++
+			switch {
+			case nodeCount > maxTextNodeCount:
+				return
+			case node.Type == html.TextNode:
+				text.WriteString(truncateText(node.Data, maxTextLength))
+			case node.DataAtom == atom.Br:
+				text.WriteByte(' ')
+			case node.DataAtom != atom.Script && node.DataAtom != atom.Style && !isStruckOut(node):
+				appendChildren(node)
+			}
 		}
 	}
+	appendChildren(element)
 	return cleanText(text.String())
+}
+
+// isStruckOut reports the markup that shops use for the price before a sale.
+func isStruckOut(element *html.Node) bool {
+	return element.DataAtom == atom.Del || element.DataAtom == atom.S
 }

@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"golang.org/x/net/html"
-	"golang.org/x/net/html/atom"
 )
 
 // textProperties are the properties whose value may be an element's text.
@@ -36,12 +35,15 @@ func readMicrodataItem(scope *html.Node) map[string]any {
 
 func addMicrodataProperties(item map[string]any, parent *html.Node) {
 	for element := range parent.ChildNodes() {
-		// Struck-out text is the price before a sale.
-		if element.Type != html.ElementNode || element.DataAtom == atom.Del || element.DataAtom == atom.S {
+		if element.Type != html.ElementNode || isStruckOut(element) {
 			continue
 		}
 		if properties := strings.Fields(getAttribute(element, "itemprop")); len(properties) > 0 {
 			value := readMicrodataValue(element, properties)
+			if hasItemScope(element) {
+				// An item shared by several properties would make a nested graph exponential to walk.
+				properties = properties[:1]
+			}
 			for _, property := range properties {
 				item[property] = append(toList(item[property]), value)
 			}

@@ -112,11 +112,12 @@ func TestParsePageAssumesISKOnlyOnAnIcelandicPage(t *testing.T) {
 
 func TestParsePageRemovesTheShopFromTheTitle(t *testing.T) {
 	for title, expected := range map[string]string{
-		"Vasi | Líf og list":                  "Vasi",
-		"Vasi - Blár – lifoglist.example":     "Vasi - Blár",
-		"Vasi | Líf og list ehf. | Gjafavara": "Vasi",
-		"Líf og list - Vasi":                  "Vasi",
-		"Vasi - Líf og list útgáfa":           "Vasi - Líf og list útgáfa",
+		"Vasi | Líf og list":                     "Vasi",
+		"Vasi - Blár – lifoglist.example":        "Vasi - Blár",
+		"Vasi | Líf og list ehf. | Gjafavara":    "Vasi",
+		"Vasi: Blár: Lifoglist.example: Heimili": "Vasi: Blár",
+		"Líf og list - Vasi":                     "Vasi",
+		"Vasi - Líf og list útgáfa":              "Vasi - Líf og list útgáfa",
 	} {
 		assertNameAndPrice(t, parseMarkup(t, "https://www.lifoglist.example/p/1", "<title>"+title+"</title>"), expected, 0)
 	}

@@ -7,9 +7,14 @@ import (
 	"strings"
 )
 
-// maxValueCount bounds the property values read from one graph. @id references
-// let a small document describe an exponential number of them.
-const maxValueCount = 50_000
+// Bounds on the products and property values read from one graph, and on the types
+// read from one node. With @id references, a small document can repeat a large
+// node many times.
+const (
+	maxProductCount = 1000
+	maxValueCount   = 20_000
+	maxTypeCount    = 8
+)
 
 var (
 	productTypes = []string{"product", "productgroup", "productmodel", "individualproduct", "book"}
@@ -47,7 +52,7 @@ func (g *schemaGraph) addValue(value any, canBeSubject bool) {
 			g.nodesByID[id] = node
 		}
 		g.currency = cmp.Or(g.currency, node.getText("priceCurrency"))
-		if canBeSubject && node.hasType(productTypes...) {
+		if canBeSubject && len(g.products) < maxProductCount && node.hasType(productTypes...) {
 			g.products = append(g.products, node)
 			canBeSubject = false
 		}
@@ -64,14 +69,20 @@ func (g *schemaGraph) getValues(node schemaNode, property string) []any {
 		if g.valueCount++; g.valueCount > maxValueCount {
 			break
 		}
-		if object, isObject := value.(map[string]any); isObject && len(object) <= 2 && object["price"] == nil {
-			if target, exists := g.nodesByID[toText(object["@id"])]; exists {
-				value = map[string]any(target)
-			}
-		}
-		values = append(values, value)
+		values = append(values, g.resolveReference(value))
 	}
 	return values
+}
+
+// resolveReference returns the node that value refers to if value has only an
+// @id and perhaps a @type, and otherwise value itself.
+func (g *schemaGraph) resolveReference(value any) any {
+	object, _ := value.(map[string]any)
+	isReference := len(object) == 1 || (len(object) == 2 && object["@type"] != nil)
+	if target, exists := g.nodesByID[toText(object["@id"])]; exists && isReference {
+		return map[string]any(target)
+	}
+	return value
 }
 
 // getNodes returns the values of a property that are items.
@@ -102,7 +113,8 @@ func (n schemaNode) getText(property string) string {
 }
 
 func (n schemaNode) hasType(lowerCaseTypes ...string) bool {
-	return slices.ContainsFunc(toList(n["@type"]), func(value any) bool {
+	types := toList(n["@type"])
+	return slices.ContainsFunc(types[:min(len(types), maxTypeCount)], func(value any) bool {
 		return slices.Contains(lowerCaseTypes, parseTerm(toText(value)))
 	})
 }

@@ -124,3 +124,22 @@ func TestParsePageTakesNoPriceFromOtherProducts(t *testing.T) {
 		})
 	}
 }
+
+func TestParsePageIgnoresAStruckOutPriceInsideMicrodata(t *testing.T) {
+	markup := `<div itemscope itemtype="https://schema.org/Product"><h1 itemprop="name">Vasi</h1>
+		<p itemprop="price"><del><b>9.990 ISK</b></del> <ins>6.990 ISK</ins></p></div>`
+	assertNameAndPrice(t, parseMarkup(t, testPageURL, markup), "Vasi", 6990)
+}
+
+func TestParsePageTerminatesOnRepeatedNodes(t *testing.T) {
+	references := "[" + strings.Repeat(`{"@id": "#p"},`, 2000) + "{}]"
+	for name, markup := range map[string]string{
+		"microdata": `<div itemscope>` + strings.Repeat(`<div itemscope itemprop="a b">`, 100),
+		"JSON-LD": formatJSONLD(`{"@id": "#p", "@type": ["Product", "AggregateOffer"], "hasVariant": ` + references +
+			`, "offers": ` + references + `, "priceSpecification": ` + references + `}`),
+	} {
+		t.Run(name, func(t *testing.T) {
+			assertNameAndPrice(t, parseMarkup(t, testPageURL, "<title>Vasi</title>"+markup), "Vasi", 0)
+		})
+	}
+}

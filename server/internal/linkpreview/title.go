@@ -8,7 +8,7 @@ import (
 )
 
 var (
-	titleSeparatorPattern = regexp.MustCompile(` ?\| ?| (?:[-–—·•»/]|::) `)
+	titleSeparatorPattern = regexp.MustCompile(` ?[|｜] ?| (?:[-–—·•»/]|::) | ?: `)
 	// Words that shops add to their name in titles, folded.
 	shopQualifiers = []string{
 		"www", "is", "com", "ehf", "hf", "island", "iceland", "verslun", "vefverslun", "netverslun",
