@@ -32,12 +32,10 @@ describe('the library', () => {
   });
 
   test('rejects with the message of any other error', async () => {
-    jest
-      .mocked(launchImageLibrary)
-      .mockResolvedValue({
-        errorCode: 'others',
-        errorMessage: 'Activity error',
-      });
+    jest.mocked(launchImageLibrary).mockResolvedValue({
+      errorCode: 'others',
+      errorMessage: 'Activity error',
+    });
     await expect(photos.pickPhoto('library')).rejects.toThrow('Activity error');
   });
 
