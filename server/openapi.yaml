@@ -421,7 +421,7 @@ components:
             Clients translate the code, and treat an unknown one as a general failure.
             400 `invalid_request`, `validation_failed`, `invalid_image`;
             401 `unauthorized`, `invalid_code`; 403 `forbidden`, `invite_wrong_account`;
-            404 `not_found`, `list_not_found`, `item_not_found`, `invite_not_found`;
+            404 `not_found`, `list_not_found`, `item_not_found`, `invite_not_found`; 408 `request_timeout`;
             409 `already_reserved`, `already_member`, `invite_already_accepted`, `item_limit`, `list_limit`, `member_limit`;
             410 `invite_expired`, `invite_revoked`; 413 `too_large`; 429 `rate_limited`;
             500 `internal`; 502 `mail_failed`; 503 `unavailable`.

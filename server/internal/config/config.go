@@ -4,6 +4,7 @@ package config
 import (
 	"errors"
 	"fmt"
+	"log/slog"
 	"net/mail"
 	"net/netip"
 	"net/url"
@@ -59,6 +60,7 @@ type Config struct {
 	SessionSecret     string         `env:"SESSION_SECRET,required,notEmpty"`
 	ListenAddress     string         `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
 	TrustedProxyCIDRs []netip.Prefix `env:"TRUSTED_PROXY_CIDRS"`
+	LogLevel          slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 }
 
 // Load reads and validates Config from environment, which has the format of os.Environ.
@@ -77,10 +79,19 @@ func LoadStorage(environment []string) (Storage, error) {
 }
 
 func parseEnvironment[T any](environment []string) (T, error) {
-	return env.ParseAsWithOptions[T](env.Options{
+	settings, err := env.ParseAsWithOptions[T](env.Options{
 		Environment: env.ToMap(environment),
 		FuncMap:     map[reflect.Type]env.ParserFunc{reflect.TypeFor[[]netip.Prefix](): parseCIDRs},
 	})
+	// The library's parse error names the struct field, which an operator does not know.
+	if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		for _, group := range []reflect.Type{reflect.TypeFor[Config](), reflect.TypeFor[SMTP]()} {
+			if field, exists := group.FieldByName(parseError.Name); exists {
+				return settings, fmt.Errorf("%s is invalid: %w", field.Tag.Get("env"), parseError.Err)
+			}
+		}
+	}
+	return settings, err
 }
 
 // parseCIDRs parses a comma-separated list that may have spaces after its commas.

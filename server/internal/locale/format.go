@@ -16,16 +16,12 @@ var messageFiles embed.FS
 
 var (
 	commonMessages = MustLoadCatalog(messageFiles)
-	numberPrinters = map[model.Locale]*message.Printer{
-		model.LocaleIcelandic: message.NewPrinter(language.Icelandic),
-		model.LocaleEnglish:   message.NewPrinter(language.English),
-		model.LocalePolish:    message.NewPrinter(language.Polish),
-	}
+	pricePrinter   = message.NewPrinter(language.Icelandic)
 )
 
-// FormatPrice returns "12.990 kr.", "12,990 kr." or "12 990 kr.", with no-break spaces. locale must be valid.
-func FormatPrice(locale model.Locale, priceISK int) string {
-	return numberPrinters[locale].Sprintf("%d\u00a0kr.", priceISK)
+// FormatPrice returns "12.990 kr." with a no-break space, which is the form in every language.
+func FormatPrice(priceISK int) string {
+	return pricePrinter.Sprintf("%d\u00a0kr.", priceISK)
 }
 
 // FormatDate returns "17. júní 2027", "17 June 2027" or "17 czerwca 2027".

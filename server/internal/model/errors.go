@@ -19,6 +19,7 @@ const (
 	CodeListNotFound          ErrorCode = "list_not_found"
 	CodeItemNotFound          ErrorCode = "item_not_found"
 	CodeInviteNotFound        ErrorCode = "invite_not_found"
+	CodeRequestTimeout        ErrorCode = "request_timeout"
 	CodeAlreadyReserved       ErrorCode = "already_reserved"
 	CodeAlreadyMember         ErrorCode = "already_member"
 	CodeInviteAlreadyAccepted ErrorCode = "invite_already_accepted"

@@ -56,12 +56,15 @@ func parseWebURL(input string) (address string, isValid bool) {
 	if !urlSchemePattern.MatchString(address) {
 		address = "https://" + strings.TrimPrefix(address, "//")
 	}
-	parsed, err := url.Parse(address)
+	// Browsers accept a "%" that starts no escape, as in "/50%-off"; url.Parse does not.
+	parsed, err := url.Parse(strings.ReplaceAll(address, "%", "%25"))
 	if err != nil || !utf8.ValidString(address) {
 		return address, false
 	}
 	isWebScheme := parsed.Scheme == "http" || parsed.Scheme == "https"
-	return address, isWebScheme && parsed.User == nil && strings.ContainsAny(parsed.Host, ".:") && parsed.Hostname() != ""
+	hasHost := parsed.Hostname() != "" && strings.ContainsAny(parsed.Host, ".:")
+	// parsed.Scheme is in lower case, while phone keyboards capitalise the first letter.
+	return parsed.Scheme + address[len(parsed.Scheme):], isWebScheme && hasHost && parsed.User == nil
 }
 
 // ParseBankAccount returns an Icelandic account number padded to 4-2-6 digits.

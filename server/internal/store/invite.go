@@ -108,8 +108,8 @@ func (s *Store) FindReceivedInvites(ctx context.Context, email string) ([]model.
 }
 
 // DeleteOldInvites deletes the invites whose expiry is more than 30 days ago.
-func (s *Store) DeleteOldInvites(ctx context.Context) error {
-	_, err := s.db.ExecContext(ctx, `DELETE FROM invites WHERE expires_at < ?`, getCurrentTime().Add(-inviteRetention))
+func (s *Store) DeleteOldInvites(ctx context.Context, now time.Time) error {
+	_, err := s.db.ExecContext(ctx, `DELETE FROM invites WHERE expires_at < ?`, now.Add(-inviteRetention))
 	return wrapError("delete old invites", err)
 }
 
