@@ -89,7 +89,7 @@ type cardView struct {
 func (v cardView) RemainingText() string {
 	switch {
 	case v.IsPreview:
-		return translateCount(v.language, "card.quantity", v.quantity)
+		return translateQuantity(v.language, "card.quantity", v.quantity)
 	case v.Remaining == 0:
 		return ""
 	}

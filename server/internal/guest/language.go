@@ -28,8 +28,14 @@ func translate(language model.Locale, messageID string) string {
 	return messages.Translate(language, messageID, nil)
 }
 
+// translateCount selects the plural form for count.
 func translateCount(language model.Locale, messageID string, count int) string {
 	return messages.Translate(language, messageID, locale.Data{"Count": count})
+}
+
+// translateQuantity fills a message that reads the same for every number.
+func translateQuantity(language model.Locale, messageID string, quantity int) string {
+	return messages.Translate(language, messageID, locale.Data{"Quantity": quantity})
 }
 
 // chooseLanguage returns the language in ?lang=, which it remembers, or the remembered one, or fallback.

@@ -21,7 +21,7 @@ func (v reservationView) Summary() string {
 	if v.Item.quantity == 1 {
 		return v.Item.Price()
 	}
-	return joinSummary(translateCount(v.Item.language, "card.quantity", v.Quantity), v.Item.Price())
+	return joinSummary(translateQuantity(v.Item.language, "card.quantity", v.Quantity), v.Item.Price())
 }
 
 // ownReservations is the data of "Your reservations".

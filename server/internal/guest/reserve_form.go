@@ -102,7 +102,7 @@ func (f *reserveForm) reportFieldErrors(problems model.FieldErrors) {
 		f.NameError.Text = translateCount(language, "reserve.tooLong", model.MaxGuestNameLength)
 	}
 	if problems["quantity"] != "" {
-		f.QuantityError.Text = translateCount(language, "reserve.quantityInvalid", f.MaxQuantity())
+		f.QuantityError.Text = translateQuantity(language, "reserve.quantityInvalid", f.MaxQuantity())
 		if f.MaxQuantity() == 1 {
 			f.QuantityError.Text = translate(language, "reserve.lastUnit")
 		}

@@ -30,8 +30,8 @@ func mustParseTemplates() map[model.Locale]*template.Template {
 func buildTemplateFunctions(language model.Locale) template.FuncMap {
 	priceOptions := buildPriceOptions(language)
 	return template.FuncMap{
-		"t":      func(messageID string) string { return translate(language, messageID) },
-		"tCount": func(messageID string, count int) string { return translateCount(language, messageID, count) },
+		"t":         func(messageID string) string { return translate(language, messageID) },
+		"tQuantity": func(messageID string, quantity int) string { return translateQuantity(language, messageID, quantity) },
 		"tName": func(messageID, name string) string {
 			return messages.Translate(language, messageID, locale.Data{"Name": name})
 		},

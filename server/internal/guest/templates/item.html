@@ -18,7 +18,7 @@
 {{with .Note}}<p class="note">{{.}}</p>{{end}}
 <p class="facts"><b>{{.Price}}</b> <span class="remaining">{{.RemainingText}}</span></p>
 {{range .OwnReservations}}
-<button class="button is-outlined" formmethod="post" formaction="/reservations/{{.ID}}/cancel" aria-describedby="name-{{$.ID}}"{{if $.IsReadOnly}} disabled{{end}}>{{tCount "card.cancelOwn" .Quantity}}</button>
+<button class="button is-outlined" formmethod="post" formaction="/reservations/{{.ID}}/cancel" aria-describedby="name-{{$.ID}}"{{if $.IsReadOnly}} disabled{{end}}>{{tQuantity "card.cancelOwn" .Quantity}}</button>
 {{else}}
 {{if not .Remaining}}
 <button class="button is-muted" type="button" aria-disabled="true" aria-describedby="name-{{.ID}}">{{t "card.reserved"}}</button>
