@@ -34,13 +34,6 @@ func (s *Store) DeleteLinkPreviewsFetchedBefore(ctx context.Context, cutoff time
 	return wrapError("delete expired link previews", err)
 }
 
-// ListLinkPreviewImageKeys returns the images that cached previews refer to.
-func (s *Store) ListLinkPreviewImageKeys(ctx context.Context) ([]string, error) {
-	var keys []string
-	err := s.db.SelectContext(ctx, &keys, `SELECT image_key FROM link_previews WHERE image_key IS NOT NULL`)
-	return keys, wrapError("list link preview image keys", err)
-}
-
 func hashURL(url string) []byte {
 	hash := sha256.Sum256([]byte(url))
 	return hash[:]
