@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { format } from 'prettier';
 import sharp from 'sharp';
 import subsetFont from 'subset-font';
 import { THEME_NAMES, THEMES } from '../../src/libs/themes';
@@ -34,7 +35,10 @@ export async function generateServerTheme(): Promise<void> {
   for (const theme of THEME_NAMES) {
     await writeProjectFile(
       `${ASSET_DIRECTORY}/${theme}.css`,
-      createStylesheet(theme),
+      await format(createStylesheet(theme), {
+        parser: 'css',
+        singleQuote: true,
+      }),
     );
     await writeProjectFile(
       `${ASSET_DIRECTORY}/${theme}.woff2`,

@@ -10,10 +10,17 @@ import type { Theme } from '../types/generated';
 import ThemeOrnaments from './ThemeOrnaments';
 
 const VARIANTS = {
-  tile: { minHeight: 76, ornamentScale: 0.45, titleSize: 18, padding: 10 },
-  header: { minHeight: 104, ornamentScale: 0.66, titleSize: 26, padding: 14 },
-  card: { minHeight: 116, ornamentScale: 0.72, titleSize: 27, padding: 16 },
+  tile: { minHeight: 76, ornamentScale: 0.48, titleSize: 20, padding: 10 },
+  header: { minHeight: 104, ornamentScale: 0.68, titleSize: 26, padding: 14 },
+  card: { minHeight: 116, ornamentScale: 0.7, titleSize: 27, padding: 16 },
   linkCard: { minHeight: 0, ornamentScale: 0.75, titleSize: 30, padding: 10 },
+};
+
+type Variant = keyof typeof VARIANTS;
+
+const MAX_TITLE_LINES: Partial<Record<Variant, number>> = {
+  tile: 1,
+  linkCard: 4,
 };
 
 /** Titles are large already, so they follow the system text size only this far. */
@@ -23,7 +30,7 @@ type Props = {
   theme: Theme;
   title: string;
   subtitle?: string;
-  variant?: keyof typeof VARIANTS;
+  variant?: Variant;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -39,8 +46,8 @@ export default function ThemeHero({
   const { minHeight, ornamentScale, titleSize, padding } = VARIANTS[variant];
   // The link card previews an image: its proportions and text size are fixed.
   const isLinkCard = variant === 'linkCard';
-  const fontSize = Math.round(titleSize * getTitleScale(title, isLinkCard));
-  const footerHeight = getFooterHeight(theme) * ornamentScale;
+  const fontSize = Math.round(titleSize * getTitleScale(title, variant));
+  const footerHeight = Math.round(getFooterHeight(theme) * ornamentScale);
   const sidePercent = hasSideLayers(theme) ? SIDE_WIDTH_RATIO * 100 : 6;
 
   return (
@@ -64,7 +71,8 @@ export default function ThemeHero({
           accessibilityRole={variant === 'header' ? 'header' : undefined}
           allowFontScaling={!isLinkCard}
           maxFontSizeMultiplier={MAX_TITLE_FONT_MULTIPLIER}
-          numberOfLines={isLinkCard ? 4 : undefined}
+          numberOfLines={MAX_TITLE_LINES[variant]}
+          adjustsFontSizeToFit={variant in MAX_TITLE_LINES}
           style={[
             styles.title,
             {
@@ -90,13 +98,17 @@ export default function ThemeHero({
   );
 }
 
-function getTitleScale(title: string, isLinkCard: boolean): number {
-  const characterCount = [...title].length;
-  if (characterCount > 40) {
-    return isLinkCard ? 0.5 : 0.68;
+/** Long titles shrink to take fewer lines, and long words to stay unbroken. */
+function getTitleScale(title: string, variant: Variant): number {
+  if (variant === 'tile') {
+    return title.length > 8 ? 0.8 : 1;
   }
-  if (characterCount > 18) {
-    return isLinkCard ? 0.68 : 0.82;
+  const maxWordLength = Math.max(...title.split(' ').map(word => word.length));
+  if (title.length > 40 || maxWordLength > 15) {
+    return variant === 'linkCard' ? 0.5 : 0.68;
+  }
+  if (title.length > 18 || maxWordLength > 11) {
+    return variant === 'linkCard' ? 0.68 : 0.82;
   }
   return 1;
 }
@@ -104,7 +116,13 @@ function getTitleScale(title: string, isLinkCard: boolean): number {
 const styles = StyleSheet.create({
   hero: { justifyContent: 'center', overflow: 'hidden' },
   linkCard: { width: '100%', aspectRatio: 1200 / 630 },
-  title: { textAlign: 'center', includeFontPadding: false },
+  title: {
+    // iOS clips accents above a first line that is lower than the font's own.
+    paddingTop: 6,
+    marginTop: -6,
+    textAlign: 'center',
+    includeFontPadding: false,
+  },
   subtitle: {
     marginTop: 2,
     fontFamily: 'Inter-Regular',

@@ -6,12 +6,12 @@ import { createRandom, createStarPath, createSvg, scatterPoints } from './svg';
 const AURORA_RIBBONS = [
   {
     color: '#6A5FD0',
-    path: 'M-220 66C-110 66-60 6 60 6S230-14 300-14 400 66 500 66 660 6 780 6',
+    path: 'M-220 66C-120 66-60 6 60 6S230-14 300-14 400 66 500 66 660 6 780 6',
     maxWidth: 96,
   },
   {
     color: '#22B57F',
-    path: 'M-130 20C-30 20 40 78 140 78S250 22 330 22 410 40 470 40 540 20 590 20 760 78 860 78',
+    path: 'M-130 20C-80 20 40 78 140 78S250 22 330 22 410 40 470 40 540 20 590 20 760 78 860 78',
     maxWidth: 76,
   },
 ];

@@ -26,7 +26,10 @@ const (
 	captionTop      = qrCodeTop + qrCodeSize + 2.2
 	captionSpacing  = 0.8
 	instructionSize = 2.4
-	urlSize         = 2.1
+	urlSize         = 2.0
+
+	maxInstructionHeight = 5.0
+	maxURLHeight         = 3.0
 )
 
 var (
@@ -63,11 +66,11 @@ func drawQRCard(document *fpdf.Fpdf, art *artwork, card QRCard) error {
 
 func drawCaption(document *fpdf.Fpdf, art *artwork, card QRCard) error {
 	width := art.textAreas.QRCard.Width
-	instruction, err := fitText(art.bodyFonts, card.Instruction, dimensions{width, 5}, instructionSize)
+	instruction, err := fitText(art.bodyFonts, card.Instruction, dimensions{width, maxInstructionHeight}, instructionSize)
 	if err != nil {
 		return err
 	}
-	address, err := fitText(art.bodyFonts, strings.TrimPrefix(card.URL, "https://"), dimensions{width, 3}, urlSize)
+	address, err := fitText(art.bodyFonts, strings.TrimPrefix(card.URL, "https://"), dimensions{width, maxURLHeight}, urlSize)
 	if err != nil {
 		return err
 	}

@@ -14,12 +14,16 @@ const (
 	sheetHeight = 297.0
 	columnCount = 3
 	rowCount    = 3
+	cardSpacing = 2.0
 
-	gridLeft = (sheetWidth - columnCount*cardWidth) / 2
-	gridTop  = (sheetHeight - rowCount*cardHeight) / 2
+	columnWidth = cardWidth + cardSpacing
+	rowHeight   = cardHeight + cardSpacing
 
-	cutMarkOffset = 1.0
-	cutMarkLength = 5.0
+	gridLeft = (sheetWidth - columnCount*columnWidth + cardSpacing) / 2
+	gridTop  = (sheetHeight - rowCount*rowHeight + cardSpacing) / 2
+
+	cutMarkOffset = 0.5
+	cutMarkLength = 4.5
 	cutMarkWidth  = 0.15
 )
 
@@ -53,7 +57,7 @@ func EncodeQRCardSheet(card QRCard) ([]byte, error) {
 	document.RegisterImageOptionsReader(backgroundName, imageOptions, bytes.NewReader(art.qrCardJPEG))
 	for row := range rowCount {
 		for column := range columnCount {
-			corner := fpdf.PointType{X: gridLeft + float64(column)*cardWidth, Y: gridTop + float64(row)*cardHeight}
+			corner := fpdf.PointType{X: gridLeft + float64(column)*columnWidth, Y: gridTop + float64(row)*rowHeight}
 			document.ImageOptions(backgroundName, corner.X, corner.Y, cardWidth, cardHeight, false, imageOptions, 0, "")
 			document.UseTemplateScaled(foreground, corner, cardSize)
 		}
@@ -85,7 +89,7 @@ func drawCutMarks(document *fpdf.Fpdf) {
 func getCutPositions(gridStart, cardLength float64, cardCount int) []float64 {
 	var positions []float64
 	for index := range cardCount {
-		start := gridStart + float64(index)*cardLength
+		start := gridStart + float64(index)*(cardLength+cardSpacing)
 		positions = append(positions, start+cardBleed, start+cardLength-cardBleed)
 	}
 	return positions

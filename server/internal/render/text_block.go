@@ -9,7 +9,9 @@ const (
 	lineHeight = 1.2  // ems
 	baseline   = 0.92 // ems below the top of a line
 
-	// Text shrinks to this fraction of its maximum size before a word is split.
+	// Text shrinks to these fractions of its maximum size before it wraps, and
+	// before a word is split.
+	wrapSizeRatio      = 0.78
 	wordSplitSizeRatio = 0.5
 )
 
@@ -37,7 +39,7 @@ func fitText(fonts fontStack, text string, area dimensions, maxSize float64) (te
 	}
 	for size := maxSize; ; size *= 0.96 {
 		lines, isWordSplit := wrapGlyphs(glyphs, area.Width/size)
-		if isWordSplit && size > maxSize*wordSplitSizeRatio {
+		if (len(lines) > 1 && size > maxSize*wrapSizeRatio) || (isWordSplit && size > maxSize*wordSplitSizeRatio) {
 			continue
 		}
 		if (textBlock{lines, size}).getHeight() <= area.Height {

@@ -6,10 +6,10 @@
   src: url(classic.woff2) format('woff2');
 }
 :root {
-  --hero-color: #16294D;
-  --hero-text-color: #FFFFFF;
-  --page-color: #F4F6FA;
-  --accent-color: #16294D;
+  --hero-color: #16294d;
+  --hero-text-color: #ffffff;
+  --page-color: #f4f6fa;
+  --accent-color: #16294d;
   --radius: 10px;
   --heading-font: 'Theme Heading', Georgia, serif;
   --heading-weight: 600;
@@ -19,7 +19,9 @@
   --side: clamp(20px, 50vw - 240 * var(--unit), 220 * var(--unit));
   padding: 8px var(--side) calc(56 * var(--unit));
   color: var(--hero-text-color);
-  background: url(classic-band.svg) center bottom -1px / calc(192 * var(--unit)) calc(42 * var(--unit)) repeat no-repeat,
+  background:
+    url(classic-band.svg) center bottom -1px / calc(192 * var(--unit))
+      calc(42 * var(--unit)) repeat no-repeat,
     var(--hero-color);
 }
 @media (min-width: 900px) {

@@ -6,10 +6,10 @@
   src: url(elegant.woff2) format('woff2');
 }
 :root {
-  --hero-color: #F3ECE0;
-  --hero-text-color: #26231F;
-  --page-color: #FAF7F2;
-  --accent-color: #7A5C25;
+  --hero-color: #f3ece0;
+  --hero-text-color: #26231f;
+  --page-color: #faf7f2;
+  --accent-color: #7a5c25;
   --radius: 4px;
   --heading-font: 'Theme Heading', Georgia, serif;
   --heading-weight: 500;
@@ -19,8 +19,12 @@
   --side: clamp(16vw, 50vw - 240 * var(--unit), 220 * var(--unit));
   padding: 8px var(--side) calc(28 * var(--unit));
   color: var(--hero-text-color);
-  background: url(elegant-right.svg) right calc(var(--side) - 220 * var(--unit)) top 0 / calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat no-repeat,
-    url(elegant-left.svg) left calc(var(--side) - 220 * var(--unit)) bottom -1px / calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat no-repeat,
+  background:
+    url(elegant-right.svg) right calc(var(--side) - 220 * var(--unit)) top 0 /
+      calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat no-repeat,
+    url(elegant-left.svg) left calc(var(--side) - 220 * var(--unit))
+      bottom -1px / calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat
+      no-repeat,
     var(--hero-color);
 }
 @media (min-width: 900px) {

@@ -6,10 +6,10 @@
   src: url(festive.woff2) format('woff2');
 }
 :root {
-  --hero-color: #0B2F2A;
-  --hero-text-color: #FFF6E0;
-  --page-color: #FBF6EE;
-  --accent-color: #A8231B;
+  --hero-color: #0b2f2a;
+  --hero-text-color: #fff6e0;
+  --page-color: #fbf6ee;
+  --accent-color: #a8231b;
   --radius: 14px;
   --heading-font: 'Theme Heading', Georgia, serif;
   --heading-weight: 600;
@@ -19,10 +19,15 @@
   --side: clamp(16vw, 50vw - 240 * var(--unit), 220 * var(--unit));
   padding: 8px var(--side) calc(52 * var(--unit));
   color: var(--hero-text-color);
-  background: url(festive-snow.svg) center bottom -1px / calc(480 * var(--unit)) calc(38 * var(--unit)) repeat no-repeat,
-    url(festive-right.svg) right calc(var(--side) - 220 * var(--unit)) top 0 / calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat repeat,
-    url(festive-left.svg) left calc(var(--side) - 220 * var(--unit)) top 0 / calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat repeat,
-    url(festive-aurora.svg) center top 0 / calc(720 * var(--unit)) calc(180 * var(--unit)) repeat no-repeat,
+  background:
+    url(festive-snow.svg) center bottom -1px / calc(480 * var(--unit))
+      calc(38 * var(--unit)) repeat no-repeat,
+    url(festive-right.svg) right calc(var(--side) - 220 * var(--unit)) top 0 /
+      calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat repeat,
+    url(festive-left.svg) left calc(var(--side) - 220 * var(--unit)) top 0 /
+      calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat repeat,
+    url(festive-aurora.svg) center top 0 / calc(720 * var(--unit))
+      calc(180 * var(--unit)) repeat no-repeat,
     var(--hero-color);
 }
 @media (min-width: 900px) {

@@ -6,10 +6,10 @@
   src: url(playful.woff2) format('woff2');
 }
 :root {
-  --hero-color: #FFD84D;
-  --hero-text-color: #2B1A66;
-  --page-color: #FFF9E8;
-  --accent-color: #5B34D6;
+  --hero-color: #ffd84d;
+  --hero-text-color: #2b1a66;
+  --page-color: #fff9e8;
+  --accent-color: #5b34d6;
   --radius: 22px;
   --heading-font: 'Theme Heading', ui-rounded, system-ui, sans-serif;
   --heading-weight: 800;
@@ -19,8 +19,11 @@
   --side: clamp(16vw, 50vw - 240 * var(--unit), 220 * var(--unit));
   padding: 8px var(--side) calc(28 * var(--unit));
   color: var(--hero-text-color);
-  background: url(playful-right.svg) right calc(var(--side) - 220 * var(--unit)) top 0 / calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat repeat,
-    url(playful-left.svg) left calc(var(--side) - 220 * var(--unit)) top 0 / calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat repeat,
+  background:
+    url(playful-right.svg) right calc(var(--side) - 220 * var(--unit)) top 0 /
+      calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat repeat,
+    url(playful-left.svg) left calc(var(--side) - 220 * var(--unit)) top 0 /
+      calc(220 * var(--unit)) calc(210 * var(--unit)) no-repeat repeat,
     var(--hero-color);
 }
 @media (min-width: 900px) {
