@@ -34,7 +34,7 @@ export function createSignedInFakes(
 export async function renderApp(device: FakeDevice): Promise<void> {
   render(<App services={device.services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
 }
 
 /** Pushes a screen onto the stack of the rendered app. */
@@ -57,7 +57,10 @@ export async function pressControl(
   role: 'button' | 'radio' | 'switch' = 'button',
 ): Promise<void> {
   const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls[controls.length - 1]));
+  // The handler is not awaited: it may be waiting for a confirmation.
+  await act(async () => {
+    fireEvent.press(controls[controls.length - 1]);
+  });
 }
 
 /** Waits for the text field and replaces its text. */

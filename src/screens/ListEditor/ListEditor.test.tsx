@@ -175,7 +175,7 @@ describe('sync', () => {
     await act(async () => device.setConnected(false));
     await screen.findByText('Offline – changes will sync');
     await act(async () => device.setConnected(true));
-    await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
   });
 
   test('reports a rejected edit by item name', async () => {
@@ -216,7 +216,7 @@ describe('sync', () => {
     api.failNext('updateItem', { status: 404, code: 'item_not_found' });
     await pressControl('Most wanted: Glass', 'switch');
     await pressControl('OK');
-    await waitFor(() => expect(screen.queryByText(/^“Glass”/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^“Glass”/)).not.toBeOnTheScreen());
   });
 });
 

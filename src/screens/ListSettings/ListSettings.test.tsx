@@ -168,7 +168,7 @@ describe('edit mode', () => {
     await fillField('Account number', '536-26-6634');
     await pressControl('Close');
     await waitFor(() =>
-      expect(screen.queryByLabelText('Kennitala')).toBeNull(),
+      expect(screen.queryByLabelText('Kennitala')).not.toBeOnTheScreen(),
     );
     await pressControl('Save');
     expect(await screen.findByText(/kennitala too/)).toBeOnTheScreen();
@@ -179,7 +179,7 @@ describe('edit mode', () => {
     await fillField('Title', 'Changed');
     await pressControl('Back');
     await pressControl('Keep editing');
-    await waitFor(() => expect(screen.queryByText('Discard')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Discard')).not.toBeOnTheScreen());
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Changed');
   });
 
@@ -250,6 +250,6 @@ describe('management', () => {
     await renderApp(device);
     await openScreen('ListSettings', { listId: list.id });
     expect(screen.getByText('Archive list')).toBeVisible();
-    expect(screen.queryByText('Delete list')).toBeNull();
+    expect(screen.queryByText('Delete list')).not.toBeOnTheScreen();
   });
 });

@@ -26,7 +26,7 @@ test('shows a skeleton instead of the empty state while loading', async () => {
   const releaseResponse = api.delayNextResponse('getLists');
   render(<App services={device.services} />);
   await screen.findByRole('progressbar', { name: 'Loading' });
-  expect(screen.queryByText('Create your first list')).toBeNull();
+  expect(screen.queryByText('Create your first list')).not.toBeOnTheScreen();
   await act(async () => releaseResponse());
 });
 
@@ -82,7 +82,7 @@ test('shows an archived list only when the archive is expanded', async () => {
   const { api, user, device } = createSignedInFakes();
   api.seedList(user, { title: 'Last year', status: 'archived' });
   await renderApp(device);
-  expect(screen.queryByText('Last year')).toBeNull();
+  expect(screen.queryByText('Last year')).not.toBeOnTheScreen();
   await pressControl('Archived (1)');
   expect(await screen.findByText('Last year')).toBeVisible();
 });
