@@ -54,18 +54,33 @@ func buildRoutePolicies(limits limiters) map[string]routePolicy {
 	}
 }
 
+// findRoutePolicy returns the policy of the matched route with the defaults filled in.
+func (s *Server) findRoutePolicy(r *http.Request) routePolicy {
+	method := r.Method
+	if method == http.MethodHead {
+		method = http.MethodGet
+	}
+	policy := s.policies[method+" "+chi.RouteContext(r.Context()).RoutePattern()]
+	policy.maxBodyBytes = cmp.Or(policy.maxBodyBytes, defaultMaxBodyBytes)
+	policy.timeout = cmp.Or(policy.timeout, defaultTimeout)
+	if method != http.MethodGet {
+		policy.limiter = cmp.Or(policy.limiter, s.limiters.writesByUser)
+	}
+	return policy
+}
+
 // applyRoutePolicy authenticates and limits a request, and only then reads its body.
 func (s *Server) applyRoutePolicy(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		policy := s.policies[r.Method+" "+chi.RouteContext(r.Context()).RoutePattern()]
+		policy := s.findRoutePolicy(r)
 		w.Header().Set("Cache-Control", "no-store")
-		ctx, cancel := context.WithTimeout(r.Context(), cmp.Or(policy.timeout, defaultTimeout))
+		ctx, cancel := context.WithTimeout(r.Context(), policy.timeout)
 		defer cancel()
 		r = r.WithContext(ctx)
 
 		caller, err := s.admitRequest(r, policy)
 		if err == nil {
-			err = bufferBody(w, r, cmp.Or(policy.maxBodyBytes, defaultMaxBodyBytes))
+			err = bufferBody(w, r, policy.maxBodyBytes)
 		}
 		if err != nil {
 			s.writeError(w, r, err)
@@ -82,9 +97,6 @@ func (s *Server) admitRequest(r *http.Request, policy routePolicy) (session, err
 	caller, err := s.authenticateRequest(r)
 	if err != nil {
 		return session{}, err
-	}
-	if policy.limiter == nil && r.Method != http.MethodGet {
-		policy.limiter = s.limiters.writesByUser
 	}
 	return caller, checkRateLimit(policy.limiter, caller.user.ID)
 }

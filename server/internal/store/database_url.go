@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"errors"
 	"fmt"
+	"log"
 	"net"
 	"net/url"
 	"strings"
@@ -15,6 +16,8 @@ import (
 const (
 	databaseURLFormat = "mysql://USER:PASSWORD@HOST:PORT/DATABASE"
 	dialTimeout       = 3 * time.Second
+	// readTimeout bounds COMMIT and ROLLBACK, which take no context.
+	readTimeout = time.Minute
 )
 
 // ParseDatabaseURL converts a mysql:// URL. Its query takes the driver's parameters, such as tls=true.
@@ -34,6 +37,9 @@ func ParseDatabaseURL(databaseURL string) (*mysql.Config, error) {
 	driverConfig.DBName = strings.TrimPrefix(parsed.Path, "/")
 	driverConfig.ParseTime = true
 	driverConfig.Timeout = cmp.Or(driverConfig.Timeout, dialTimeout)
+	driverConfig.ReadTimeout = cmp.Or(driverConfig.ReadTimeout, readTimeout)
+	// The standard logger writes to the default slog handler.
+	driverConfig.Logger = log.Default()
 	// Without interpolation, every query with arguments costs a second round trip to prepare it.
 	driverConfig.InterpolateParams = true
 	return driverConfig, nil

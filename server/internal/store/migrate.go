@@ -17,8 +17,12 @@ import (
 const migrationLockTimeout = 10 * time.Minute
 
 func applyMigrations(ctx context.Context, driverConfig *mysql.Config) error {
+	if driverConfig.DBName == "" {
+		return errors.New("DATABASE_URL names no database: expected " + databaseURLFormat)
+	}
 	migrationConfig := driverConfig.Clone()
 	migrationConfig.MultiStatements = true
+	migrationConfig.ReadTimeout = 0
 	db, err := Connect(ctx, migrationConfig)
 	if err != nil {
 		return err
@@ -34,9 +38,6 @@ func applyMigrations(ctx context.Context, driverConfig *mysql.Config) error {
 	// during a long migration. This one is released when the connection closes.
 	var isLocked bool
 	const lockQuery = `SELECT GET_LOCK(SHA2(CONCAT('migrate ', DATABASE()), 256), ?)`
-	if driverConfig.DBName == "" {
-		return errors.New("DATABASE_URL names no database: expected " + databaseURLFormat)
-	}
 	if err := connection.QueryRowContext(ctx, lockQuery, migrationLockTimeout.Seconds()).Scan(&isLocked); err != nil {
 		return fmt.Errorf("acquire migration lock: %w", err)
 	}

@@ -67,5 +67,16 @@ func (s *Store) Close() error { return s.db.Close() }
 // Ping returns an error when the database does not respond.
 func (s *Store) Ping(ctx context.Context) error { return s.db.PingContext(ctx) }
 
+// selectIn runs a single-column query whose one placeholder is an IN list. values must not be empty.
+func selectIn(ctx context.Context, db sqlx.QueryerContext, query string, values []string) ([]string, error) {
+	expandedQuery, arguments, err := sqlx.In(query, values)
+	if err != nil {
+		return nil, wrapError("expand IN list", err)
+	}
+	var results []string
+	err = sqlx.SelectContext(ctx, db, &results, expandedQuery, arguments...)
+	return results, wrapError("select by IN list", err)
+}
+
 // getCurrentTime returns the time at the precision of a DATETIME(3) column.
 func getCurrentTime() time.Time { return time.Now().UTC().Truncate(time.Millisecond) }

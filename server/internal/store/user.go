@@ -100,14 +100,3 @@ func lockListsOfUser(ctx context.Context, tx *sqlx.Tx, userID string) ([]string,
 	}
 	return selectIn(ctx, tx, `SELECT id FROM lists WHERE id IN (?) ORDER BY id FOR UPDATE`, listIDs)
 }
-
-// selectIn runs a single-column query whose one placeholder is an IN list. values must not be empty.
-func selectIn(ctx context.Context, db sqlx.QueryerContext, query string, values []string) ([]string, error) {
-	expandedQuery, arguments, err := sqlx.In(query, values)
-	if err != nil {
-		return nil, wrapError("expand IN list", err)
-	}
-	var results []string
-	err = sqlx.SelectContext(ctx, db, &results, expandedQuery, arguments...)
-	return results, wrapError("select by IN list", err)
-}
