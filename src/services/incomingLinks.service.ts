@@ -1,63 +1,67 @@
 import { z } from 'zod';
+import { createMutex } from '../libs/utils/async.utils';
 import {
   parseIncomingLink,
   type IncomingLink,
 } from '../libs/utils/incomingLink.utils';
-import { incomingLinkAtom } from '../state/session.atoms';
+import { incomingUrlsAtom } from '../state/session.atoms';
 import type { Store } from '../state/store';
 import type { DeviceServices, Unsubscribe } from './device.service';
 import { ignoreError } from './error.service';
 import { createStoredValue } from './storedValue.service';
 
 /**
- * Keeps the latest incoming link until it is taken. The link is stored, since
- * the system can end the app while the user looks up the sign-in code.
+ * Keeps incoming links until they are taken. They are stored, since the system
+ * can end the app while the user looks up the sign-in code.
  */
 export interface IncomingLinkService {
   start(): Unsubscribe;
-  /** Returns the waiting link once. */
-  takeLink(): IncomingLink | null;
+  /** Returns each waiting link once, oldest first. */
+  takeLinks(): IncomingLink[];
 }
 
 export function createIncomingLinkService(
   device: DeviceServices,
   store: Store,
 ): IncomingLinkService {
-  const storedUrl = createStoredValue(
+  const storedUrls = createStoredValue(
     device.storage,
-    'incomingLink',
-    z.string(),
+    'incomingLinks',
+    z.array(z.string()),
   );
-  let hasReceivedLink = false;
+  // Orders the storage calls, so that no write precedes the first read.
+  const runExclusive = createMutex();
 
-  function receiveUrl(url: string): void {
-    const link = parseIncomingLink(url);
-    if (link !== null) {
-      hasReceivedLink = true;
-      storedUrl.write(url).catch(ignoreError);
-      store.set(incomingLinkAtom, link);
+  function setUrls(urls: string[]): void {
+    // A link that is opened twice before sign-in waits once.
+    store.set(incomingUrlsAtom, [...new Set(urls)]);
+    runExclusive(() => storedUrls.write(store.get(incomingUrlsAtom))).catch(
+      ignoreError,
+    );
+  }
+
+  async function restoreUrls(): Promise<void> {
+    const urls = (await storedUrls.read()) ?? [];
+    if (urls.length > 0) {
+      setUrls([...urls, ...store.get(incomingUrlsAtom)]);
     }
   }
 
-  async function restoreLink(): Promise<void> {
-    const url = await storedUrl.read();
-    if (url !== null && !hasReceivedLink) {
-      store.set(incomingLinkAtom, parseIncomingLink(url));
+  function receiveUrl(url: string): void {
+    if (parseIncomingLink(url) !== null) {
+      setUrls([...store.get(incomingUrlsAtom), url]);
     }
   }
 
   return {
     start() {
-      restoreLink();
+      runExclusive(restoreUrls);
       return device.incomingLinks.subscribe(receiveUrl);
     },
-    takeLink() {
-      const link = store.get(incomingLinkAtom);
-      if (link !== null) {
-        store.set(incomingLinkAtom, null);
-        storedUrl.remove().catch(ignoreError);
-      }
-      return link;
+    takeLinks() {
+      const urls = store.get(incomingUrlsAtom);
+      setUrls([]);
+      return urls.flatMap(url => parseIncomingLink(url) ?? []);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { createId } from '../libs/utils/id.utils';
 import {
   acceptInvite,
   createList,
@@ -46,6 +47,8 @@ export function createListActions({
   images,
   userId,
 }: Dependencies): ListActions {
+  const submittedListIds = new Set<string>();
+
   function saveList(
     request: () => Promise<{ data: GiftListDetail }>,
   ): Promise<ListView> {
@@ -80,7 +83,22 @@ export function createListActions({
   }
 
   return {
-    createList: body => saveList(() => createList({ ...api, body })),
+    async createList(body) {
+      const { id = createId(), password = null, ...fields } = body;
+      const isRetry = submittedListIds.has(id);
+      submittedListIds.add(id);
+      const list = await saveList(() =>
+        createList({ ...api, body: { ...body, id } }),
+      );
+      if (!isRetry) {
+        return list;
+      }
+      // After a lost response the server returns the first attempt's list, and the form may have changed since.
+      const patch = { ...fields, password };
+      return saveList(() =>
+        updateList({ ...api, path: { listId: id }, body: patch }),
+      );
+    },
     updateList: (listId, body) =>
       saveList(() => updateList({ ...api, path: { listId }, body })),
     async duplicateList(listId) {

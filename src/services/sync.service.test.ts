@@ -168,7 +168,6 @@ describe('rejected edits', () => {
   test('reports an edit to a list that was deleted meanwhile', async () => {
     const scenario = await startOffline();
     await scenario.account.items.toggleFavourite(scenario.items[0]);
-    scenario.api.setNetwork('online');
     await deleteList({
       ...scenario.createOtherClient(),
       path: { listId: scenario.list.id },

@@ -8,7 +8,7 @@ export interface AccountState {
   listsById: Record<string, ListView | undefined>;
   pendingEditCount: number;
   rejectedEdits: RejectedEdit[];
-  /** False until the lists have been fetched once on this device. */
+  /** False until the first refresh after the start has succeeded. */
   hasLoaded: boolean;
   refreshError: AppError | null;
 }

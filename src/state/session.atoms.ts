@@ -1,5 +1,4 @@
 import { atom } from 'jotai';
-import type { IncomingLink } from '../libs/utils/incomingLink.utils';
 import type { Locale, User } from '../types/generated';
 
 export interface SessionState {
@@ -27,5 +26,5 @@ export const localeAtom = atom(
     get(deviceLocaleAtom),
 );
 
-/** The link that waits for sign-in or for the navigator. */
-export const incomingLinkAtom = atom<IncomingLink | null>(null);
+/** The links that wait for sign-in or for the navigator, oldest first. */
+export const incomingUrlsAtom = atom<string[]>([]);

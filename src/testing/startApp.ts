@@ -98,10 +98,12 @@ export class Scenario {
     await advanceTime();
   }
 
-  /** Options for SDK calls from another device, by default the same user's. */
+  /** Options for SDK calls from another device, which no fault affects. */
   createOtherClient(user = this.user): ApiOptions {
     const { token } = this.api.seedSession(user);
-    return createApi({ apiUrl: FAKE_API_URL, token });
+    const options = createApi({ apiUrl: FAKE_API_URL, token });
+    options.client.instance.defaults.adapter = this.api.directAdapter;
+    return options;
   }
 
   countRequests(operation: string): number {

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import { incomingLinkAtom } from '../../state/session.atoms';
+import { incomingUrlsAtom } from '../../state/session.atoms';
 import type { IncomingLink } from '../utils/incomingLink.utils';
 import { useAppServices } from './useAppServices';
 import { useSession } from './useSession';
@@ -11,13 +11,12 @@ export function useIncomingLink(
   onLink: (link: IncomingLink) => void,
 ): void {
   const { incomingLinks } = useAppServices();
-  const waitingLink = useAtomValue(incomingLinkAtom);
+  const waitingUrls = useAtomValue(incomingUrlsAtom);
   const canDeliver = useSession().status === 'signedIn' && isReady;
 
   useEffect(() => {
-    const link = canDeliver && waitingLink && incomingLinks.takeLink();
-    if (link) {
-      onLink(link);
+    if (canDeliver && waitingUrls.length > 0) {
+      incomingLinks.takeLinks().forEach(link => onLink(link));
     }
-  }, [canDeliver, waitingLink, incomingLinks, onLink]);
+  }, [canDeliver, waitingUrls, incomingLinks, onLink]);
 }

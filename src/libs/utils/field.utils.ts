@@ -50,7 +50,8 @@ export function createOptionalValue<T>(
   return z.string().transform((text, context) => {
     const value = parse(text);
     if (value === null && text.trim() !== '') {
-      context.addIssue(message);
+      // Without `continue`, the form's cross-field rules would wait for the next submit.
+      context.addIssue({ code: 'custom', message, continue: true });
     }
     return value;
   });

@@ -40,7 +40,8 @@ function isUrlWithinLimit(url: string | null): boolean {
 }
 
 function isValidPassword(password: string): boolean {
-  const length = countCodePoints(password);
+  // The server ignores spaces around a password.
+  const length = countCodePoints(password.trim());
   return length >= LIMITS.passwordMin && length <= LIMITS.passwordMax;
 }
 

@@ -9,7 +9,6 @@ const WEB_URL = new RegExp(
 const TOP_LEVEL_DOMAIN = /\.[a-z]{2,}$/;
 const URL_IN_TEXT = [/https?:\/\/[^\s<>"„“”«»]+/i, /\bwww\.[^\s<>"„“”«»]+/i];
 const TRAILING_PUNCTUATION = ".,;:!?…'’";
-const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[' };
 const TRACKING_PARAMETER =
   /^(?:utm_[^=]*|fbclid|gclid|gbraid|wbraid|gad_source|msclkid|srsltid|igshid|mc_[ce]id)(?:=|$)/i;
 
@@ -31,7 +30,11 @@ function splitUrl(text: string): UrlParts | null {
   const [, scheme, host, port = '', path = '', query = '', fragment = ''] =
     match;
   const hostname = host.toLowerCase();
-  if (!scheme && !TOP_LEVEL_DOMAIN.test(hostname)) {
+  // The server, too, refuses a host that has neither a dot nor a port.
+  const isValidHost = scheme
+    ? hostname.includes('.') || port !== ''
+    : TOP_LEVEL_DOMAIN.test(hostname);
+  if (!isValidHost) {
     return null;
   }
   return {
@@ -54,22 +57,21 @@ export function normalizeUrl(text: string): string | null {
   return `${scheme}://${hostname}${port}${path}${query}${fragment}`;
 }
 
-function endsWithPunctuation(url: string): boolean {
-  const lastCharacter = url[url.length - 1];
-  const openingBracket = OPENING_BRACKETS[lastCharacter];
-  return openingBracket
-    ? url.split(lastCharacter).length > url.split(openingBracket).length
-    : TRAILING_PUNCTUATION.includes(lastCharacter);
+/** Keeps closing brackets when `url` has an opening one, as in `/Teapot_(blue)`. */
+function trimPunctuation(url: string): string {
+  let endIndex = url.length;
+  const hasOpeningBracket = /[([]/.test(url);
+  const punctuation = TRAILING_PUNCTUATION + (hasOpeningBracket ? '' : ')]');
+  while (endIndex > 0 && punctuation.includes(url[endIndex - 1])) {
+    endIndex -= 1;
+  }
+  return url.slice(0, endIndex);
 }
 
 /** Finds the first link in shared or pasted text, without the punctuation of the sentence around it. */
 export function extractUrl(text: string): string | null {
   const matches = URL_IN_TEXT.map(pattern => pattern.exec(text)?.[0]);
-  let url = matches.find(Boolean) ?? text.trim();
-  while (url !== '' && endsWithPunctuation(url)) {
-    url = url.slice(0, -1);
-  }
-  return normalizeUrl(url);
+  return normalizeUrl(trimPunctuation(matches.find(Boolean) ?? text.trim()));
 }
 
 /** Returns the host name without `www.`. */

@@ -77,6 +77,7 @@ export const itemRoutes = {
         throw new HttpError(409, 'item_limit');
       }
       const item = db.appendItem(list, body);
+      item.isPriceEstimated &&= item.priceIsk !== null;
       clearUnknownImage(db, item);
       db.markUpdated(list);
       return toItem(item);

@@ -26,6 +26,8 @@ type Interceptor = (
 /** The path between axios and the in-memory API, with its faults. Each fault affects one request. */
 export interface FakeNetwork {
   adapter: AxiosAdapter;
+  /** Bypasses the faults and `requests`, for another device. */
+  directAdapter: AxiosAdapter;
   /** The requests that reached the server, in order. */
   requests: FakeRequest[];
   setNetwork(state: NetworkState): void;
@@ -54,6 +56,23 @@ function createFailureResponse(failure: Failure): FakeResponse {
   return response;
 }
 
+function createAdapter(
+  send: (request: FakeRequest) => Promise<FakeResponse | null>,
+): AxiosAdapter {
+  return async config => {
+    const fakeResponse = await send(parseRequest(config));
+    if (fakeResponse === null) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    const response = { ...fakeResponse, statusText: '', config };
+    if (config.validateStatus?.(response.status) === false) {
+      const message = `status ${response.status}`;
+      throw new AxiosError(message, undefined, config, null, response);
+    }
+    return response;
+  };
+}
+
 export function createFakeNetwork(db: Database): FakeNetwork {
   const requests: FakeRequest[] = [];
   let faults: { operation: Operation; intercept: Interceptor }[] = [];
@@ -68,25 +87,18 @@ export function createFakeNetwork(db: Database): FakeNetwork {
     requests.push(request);
     const fault = faults.find(other => other.operation === request.operation);
     faults = faults.filter(other => other !== fault);
-    return fault
-      ? fault.intercept(() => handleRequest(db, request))
-      : handleRequest(db, request);
+    function respond(): FakeResponse {
+      const response = handleRequest(db, request);
+      request.responseStatus = response.status;
+      return response;
+    }
+    return fault ? fault.intercept(respond) : respond();
   }
 
   return {
     requests,
-    async adapter(config) {
-      const fakeResponse = await sendRequest(parseRequest(config));
-      if (fakeResponse === null) {
-        throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-      }
-      const response = { ...fakeResponse, statusText: '', config };
-      if (config.validateStatus?.(response.status) === false) {
-        const message = `status ${response.status}`;
-        throw new AxiosError(message, undefined, config, null, response);
-      }
-      return response;
-    },
+    adapter: createAdapter(sendRequest),
+    directAdapter: createAdapter(async request => handleRequest(db, request)),
     setNetwork(newState) {
       state = newState;
     },

@@ -29,6 +29,8 @@ export interface FakeRequest {
   query: Record<string, string>;
   body: unknown;
   token: string;
+  /** Set when the route has handled the request, even if its response is then lost. */
+  responseStatus?: number;
 }
 
 export interface FakeResponse {

@@ -1,0 +1,25 @@
+import { normalizeCode, normalizeEmail } from './account.utils';
+
+test.each([
+  [' Anna@Example.COM ', 'anna@example.com'],
+  ['\u202aanna@example.com\u202c', 'anna@example.com'],
+  ['Jón+jól@dæmi.is', 'jón+jól@dæmi.is'],
+  ['anna', null],
+  ['anna@example', null],
+  ['anna@example..com', null],
+  ['anna jons@example.com', null],
+  ['a@example.com, b@example.com', null],
+  [`${'a'.repeat(250)}@example.com`, null],
+])('normalizeEmail(%j) is %j', (text, expectedEmail) => {
+  expect(normalizeEmail(text)).toBe(expectedEmail);
+});
+
+test.each([
+  ['123 456', '123456'],
+  ['012-345\n', '012345'],
+  ['12345', null],
+  ['1234567', null],
+  ['12345a', null],
+])('normalizeCode(%j) is %j', (text, expectedCode) => {
+  expect(normalizeCode(text)).toBe(expectedCode);
+});
