@@ -122,5 +122,5 @@ func (f reserveForm) HasQuantityField() bool {
 }
 
 func (f reserveForm) Summary() string {
-	return joinSummary(f.Item.Shop, f.Item.Price(), f.Item.RemainingText())
+	return joinSummary(f.Item.Shop, f.Item.Price(), strings.ReplaceAll(f.Item.RemainingText(), " ", "\u00a0"))
 }

@@ -60,6 +60,7 @@ async function submitForm(event) {
   }
   const action = submitter?.getAttribute('formaction') ?? form.action;
 
+  const initialVersion = getVersion(document);
   isSubmitting = true;
   submissionCount += 1;
   submitter?.toggleAttribute('data-busy', true);
@@ -76,6 +77,9 @@ async function submitForm(event) {
   applyResponse(page);
   if (dialog.firstElementChild) {
     openDialog();
+    if (getVersion(document) !== initialVersion) {
+      refreshDialog();
+    }
   } else {
     dialog.close();
     showToast(page.getElementById('toast').textContent);
@@ -97,10 +101,14 @@ export async function refreshDialog() {
   if (!page || submissionCount !== initialSubmissionCount) {
     return;
   }
-  if (page.querySelector('#dialog > *')) {
-    applyResponse(page);
-  } else {
+  if (!page.querySelector('#dialog > *')) {
     showError(page);
+    return;
+  }
+  applyResponse(page);
+  // A confirmation replaces the form when the submission succeeded but its response was lost.
+  if (!form.isConnected) {
+    openDialog();
   }
 }
 

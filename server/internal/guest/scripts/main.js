@@ -6,7 +6,7 @@ const COPIED_DURATION_MS = 2000;
 
 async function copyText(button) {
   const { copiedText, copyFailedText } = document.body.dataset;
-  button.label ??= button.textContent;
+  const label = button.textContent;
   button.setAttribute('aria-live', 'polite');
   try {
     await navigator.clipboard.writeText(button.dataset.copy);
@@ -16,8 +16,10 @@ async function copyText(button) {
     window.prompt(copyFailedText, button.dataset.copy);
     return;
   }
-  button.textContent = copiedText;
-  setTimeout(() => (button.textContent = button.label), COPIED_DURATION_MS);
+  if (label !== copiedText) {
+    button.textContent = copiedText;
+    setTimeout(() => (button.textContent = label), COPIED_DURATION_MS);
+  }
 }
 
 function stepQuantity(button) {

@@ -4,14 +4,18 @@
   --border-color: #e4e2de;
   --error-color: #b3261e;
   --tint-color: color-mix(in srgb, var(--accent-color) 6%, #fff);
-  --shadow: 0 1px 2px #0000000f, 0 4px 14px #0000000a;
+  --shadow: 0 0 0 1px #0000000a, 0 2px 10px #0000000d;
   --control-radius: min(var(--radius), 14px);
   color-scheme: only light;
   text-size-adjust: 100%;
   -webkit-text-size-adjust: 100%;
   /* The script anchors the scroll position itself, the same way in every browser. */
   overflow-anchor: none;
-  scrollbar-gutter: stable;
+}
+@supports (color: oklch(from red l c h)) {
+  :root {
+    --tint-color: oklch(from var(--accent-color) 0.965 0.014 h);
+  }
 }
 * {
   box-sizing: border-box;
@@ -19,10 +23,12 @@
 }
 body {
   font:
-    1rem/1.4 system-ui,
-    -apple-system,
+    1rem/1.4 -apple-system,
+    BlinkMacSystemFont,
     'Segoe UI',
     Roboto,
+    Inter,
+    'Noto Sans',
     sans-serif;
   color: var(--text-color);
   background: var(--page-color);
@@ -97,20 +103,20 @@ main {
   display: grid;
   place-items: center;
   text-align: center;
-  min-height: clamp(14.5rem, 26vw, 20rem);
-  --title-size: clamp(2.25rem, 10vw, 4rem);
+  min-height: clamp(15rem, 26vw, 20rem);
+  --title-size: clamp(1.875rem, 9.5vw, 4rem);
 }
 .title-medium {
-  --title-size: clamp(1.75rem, 8vw, 3.5rem);
-  min-height: clamp(17rem, 26vw, 21rem);
+  --title-size: clamp(1.625rem, 7.8vw, 3.5rem);
+  min-height: clamp(17rem, 30vw, 22rem);
 }
 .title-long {
   --title-size: clamp(1.375rem, 6.2vw, 2.75rem);
-  min-height: 21rem;
+  min-height: clamp(21rem, 32vw, 24rem);
 }
 .hero-text {
   max-width: 50rem;
-  padding-top: 0.75rem;
+  padding-top: 2.25rem;
 }
 .is-font-loading .hero-text {
   visibility: hidden;
@@ -202,6 +208,7 @@ footer a {
   padding: 2rem 1.5rem;
   text-align: center;
   font-size: 1.0625rem;
+  text-wrap: pretty;
 }
 .notice > .icon {
   box-sizing: content-box;
@@ -210,13 +217,14 @@ footer a {
   padding: 1.125rem;
   border-radius: 50%;
   color: var(--accent-color);
-  background: color-mix(in srgb, var(--accent-color) 10%, #fff);
+  background: var(--tint-color);
   stroke-width: 1.5;
 }
 .notice :is(h2, h3),
 .prose h2,
 .confirmation h2 {
   font: var(--heading-weight) 1.5rem/1.2 var(--heading-font);
+  text-wrap: balance;
 }
 .notice :is(h2, h3) + p {
   margin-top: -0.5rem;

@@ -19,8 +19,20 @@ dialog::backdrop {
 html:not(.has-script) dialog {
   box-shadow: 0 0 0 100vmax #0008;
 }
-html:has(dialog:modal) {
-  overflow: hidden;
+@media (hover: none) {
+  html:has(dialog:modal) {
+    overflow: hidden;
+  }
+}
+/* The second tap of a double tap on Done must not reach the Cancel button beneath it. */
+#page:has(+ dialog:not([open]) > .confirmation) {
+  animation: ignore-taps 0.4s;
+}
+@keyframes ignore-taps {
+  from,
+  to {
+    pointer-events: none;
+  }
 }
 .sheet {
   display: grid;
@@ -73,6 +85,7 @@ html:has(dialog:modal) {
 }
 .confirmation .thanks {
   margin-top: -0.375rem;
+  text-wrap: balance;
   color: var(--muted-color);
 }
 .confirmation .sheet-header {

@@ -181,6 +181,9 @@ summary span {
   grid-area: 1/1;
 }
 .status-complete {
+  display: flex;
+  align-items: center;
+  gap: 0.375rem;
   color: var(--accent-color);
   font-weight: 600;
 }
@@ -226,6 +229,11 @@ summary span {
   height: 84%;
   object-fit: contain;
   mix-blend-mode: multiply;
+}
+/* The badge must not cover the product. */
+.tile:has(.badge) img {
+  top: 2rem;
+  height: calc(94% - 2rem);
 }
 .tile > .icon,
 .thumbnail > .icon {
@@ -340,7 +348,6 @@ summary span {
 }
 .is-reserved {
   color: var(--muted-color);
-  box-shadow: 0 1px 2px #0000000f;
 }
 .is-reserved .tile {
   background: #f3f3f4;
@@ -378,7 +385,7 @@ summary span {
     flex-direction: row;
   }
   .tile {
-    width: 38%;
+    width: 40%;
     aspect-ratio: auto;
   }
   .card-body {
@@ -390,6 +397,7 @@ summary span {
     left: 0.25rem;
     max-width: calc(100% - 0.5rem);
     padding-inline: 0.375rem;
+    gap: 0.125rem;
     font-size: 0.6875rem;
     line-height: 1.15;
   }
@@ -406,7 +414,7 @@ summary span {
     margin: 1.25rem 0;
   }
   .status {
-    text-align: right;
+    justify-items: end;
   }
   #cards {
     grid-template-columns: repeat(auto-fill, minmax(13.5rem, 1fr));

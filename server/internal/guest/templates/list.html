@@ -82,7 +82,7 @@
 {{/* Both texts share one grid cell, so that the last reservation moves no card. */}}
 <div class="status{{if .IsFullyReserved}} is-complete{{end}}">
 <p class="status-open">{{t "list.hint"}}</p>
-<p class="status-complete">{{t "list.allReserved"}}</p>
+<p class="status-complete">{{icon "check"}}{{t "list.allReserved"}}</p>
 </div>
 {{end}}
 </div>
