@@ -24,3 +24,11 @@ export function reserveAsGuest(
     redirect: 'manual',
   });
 }
+
+/** Returns the Cookie header that a browser sends after `response`. */
+export function getCookieHeader(response: Response): string {
+  return response.headers
+    .getSetCookie()
+    .map(header => header.split(';')[0])
+    .join('; ');
+}

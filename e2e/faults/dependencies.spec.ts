@@ -37,12 +37,12 @@ test('an upload reports unavailable when the media directory is unwritable', asy
   })
     .jpeg()
     .toBuffer();
+  const form = new FormData();
+  form.append('file', new Blob([new Uint8Array(jpeg)]));
 
-  const response = await owner.http.postForm(
-    `${server.url}/media`,
-    { file: new Blob([new Uint8Array(jpeg)]) },
-    { validateStatus: null },
-  );
+  const response = await owner.http.post(`${server.url}/media`, form, {
+    validateStatus: null,
+  });
   await server.stop();
   await rm(mediaDirectory);
 

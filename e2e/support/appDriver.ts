@@ -38,6 +38,31 @@ export class AppDriver {
     await expect(field).toBeHidden();
   }
 
+  async openList(title: string): Promise<void> {
+    await this.page.getByRole('button', { name: title }).click();
+  }
+
+  /** Taps the Item Form's plus button `tapCount` times. */
+  async increaseQuantity(tapCount: number): Promise<void> {
+    for (let tap = 0; tap < tapCount; tap++) {
+      await this.page.getByRole('button', { name: 'Increase' }).click();
+    }
+  }
+
+  /** Cuts the network, except for the app's own code and assets, which a phone has on disk. */
+  async setAirplaneMode(isEnabled: boolean): Promise<void> {
+    await this.page.context().setOffline(isEnabled);
+    if (isEnabled) {
+      await this.page.route(
+        url =>
+          url.origin === this.previewUrl && !url.pathname.startsWith('/api/'),
+        async route => route.fulfill({ response: await route.fetch() }),
+      );
+    } else {
+      await this.page.unrouteAll({ behavior: 'wait' });
+    }
+  }
+
   async simulate<Action extends keyof SimulatedDevice>(
     action: Action,
     argument: Parameters<SimulatedDevice[Action]>[0],
