@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../libs/hooks/useColors';
+import { useFocusedInputScroll } from '../libs/hooks/useFocusedInputScroll';
 import { useSheetTransition } from '../libs/hooks/useSheetTransition';
 import { GUTTER, SHEET_RADIUS } from '../libs/layout';
 import AppText from './AppText';
@@ -35,6 +36,8 @@ export default function BottomSheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { isMounted, progress } = useSheetTransition(isVisible, onClosed);
+  const { scrollViewRef, contentRef, onScrollViewLayout } =
+    useFocusedInputScroll();
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: `${(1 - progress.get()) * 100}%` }],
@@ -95,11 +98,14 @@ export default function BottomSheet({
             />
           </View>
           <ScrollView
+            ref={scrollViewRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            onLayout={onScrollViewLayout}
           >
-            {children}
+            <View ref={contentRef} style={styles.content}>
+              {children}
+            </View>
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>

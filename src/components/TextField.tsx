@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 92,
+    minHeight: 112,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },

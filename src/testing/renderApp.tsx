@@ -34,7 +34,9 @@ export function createSignedInFakes(
 export async function renderApp(device: FakeDevice): Promise<void> {
   render(<App services={device.services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen(),
+  );
 }
 
 /** Pushes a screen onto the stack of the rendered app. */

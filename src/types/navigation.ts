@@ -10,8 +10,15 @@ export type RootStackParamList = {
   ListSettings: { listId: string } | undefined;
 
   PasteLink: { listId: string };
-  /** Edits the item `itemId`, or else adds an item that starts as `draft`. */
-  ItemForm: { listId: string; itemId?: string; draft?: Partial<ItemDraft> };
+  /** Edits the item `itemId`, or else adds an item that starts as `draft`, whose `url` or `barcode` it looks up first. */
+  ItemForm: {
+    listId: string;
+    itemId?: string;
+    draft?: Partial<ItemDraft>;
+    /** A picked photo, which the form uploads. */
+    photoUri?: string;
+    notice?: 'ideasOffline';
+  };
   Scanner: { listId: string };
   Ideas: { listId: string };
   /** `url` is the link within the shared `text`. */

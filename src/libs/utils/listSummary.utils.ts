@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 import type { GiftList } from '../../types/generated';
 import { formatDate, getDaysUntil } from './date.utils';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** "Wedding · 17 July 2027". The occasion "other" is left out. */
 export function formatListSubtitle(
   { occasion, eventDate }: Pick<GiftList, 'occasion' | 'eventDate'>,
@@ -9,7 +11,7 @@ export function formatListSubtitle(
 ): string | undefined {
   const parts = [
     occasion !== 'other' && t(`occasion.${occasion}`),
-    eventDate && formatDate(eventDate, t),
+    eventDate && formatDate(eventDate, t).replaceAll(' ', NO_BREAK_SPACE),
   ];
   return parts.filter(Boolean).join(' · ') || undefined;
 }

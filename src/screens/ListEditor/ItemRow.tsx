@@ -13,6 +13,7 @@ import { GUTTER } from '../../libs/layout';
 import type { ListItem } from '../../types/list';
 import ItemDetails from './ItemDetails';
 import type { ItemCommand, RunItemCommand } from './useItemCommands';
+import { useTapHandlers } from './useTapHandlers';
 
 const DELETE_SWIPE_DISTANCE = 110;
 /** Never reached, which leaves a swipe to the right to iOS's back gesture. */
@@ -40,6 +41,8 @@ function ItemRow({
   const drag = useReorderableDrag();
   const isDragged = useIsActive();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const detailsTap = useTapHandlers(() => onCommand('edit', item));
+  const handleTap = useTapHandlers(() => onOpenMenu(item));
 
   function startDrag(): void {
     if (isTouching.get()) {
@@ -75,7 +78,7 @@ function ItemRow({
         <View style={[styles.row, { backgroundColor: colors.background }]}>
           <ItemDetails
             item={item}
-            onPress={() => onCommand('edit', item)}
+            {...detailsTap}
             onLongPress={startDrag}
             accessibilityActions={accessibilityActions}
             onAccessibilityAction={({ nativeEvent }) =>
@@ -96,8 +99,11 @@ function ItemRow({
             icon="reorder-two-outline"
             size={22}
             color="mutedText"
-            onPressIn={startDrag}
-            onPress={() => onOpenMenu(item)}
+            onPressIn={event => {
+              handleTap.onPressIn(event);
+              startDrag();
+            }}
+            onPress={handleTap.onPress}
           />
         </View>
       </Swipeable>

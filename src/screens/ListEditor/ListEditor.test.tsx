@@ -84,6 +84,17 @@ describe('content', () => {
     expect(getCurrentRouteName()).toBe('ItemForm');
   });
 
+  test('does not open the item form when a press ends a swipe', async () => {
+    await renderEditor();
+    fireEvent(getRow('Glass'), 'pressIn', {
+      nativeEvent: { pageX: 200, pageY: 300 },
+    });
+    fireEvent.press(getRow('Glass'), {
+      nativeEvent: { pageX: 120, pageY: 300 },
+    });
+    expect(getCurrentRouteName()).toBe('ListEditor');
+  });
+
   test('leads back to My Lists when the list is unavailable', async () => {
     await renderApp(createSignedInFakes().device);
     await openScreen('ListEditor', { listId: 'deleted-list' });
@@ -175,7 +186,9 @@ describe('sync', () => {
     await act(async () => device.setConnected(false));
     await screen.findByText('Offline – changes will sync');
     await act(async () => device.setConnected(true));
-    await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen(),
+    );
   });
 
   test('reports a rejected edit by item name', async () => {
@@ -216,7 +229,9 @@ describe('sync', () => {
     api.failNext('updateItem', { status: 404, code: 'item_not_found' });
     await pressControl('Most wanted: Glass', 'switch');
     await pressControl('OK');
-    await waitFor(() => expect(screen.queryByText(/^“Glass”/)).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByText(/^“Glass”/)).not.toBeOnTheScreen(),
+    );
   });
 });
 

@@ -179,7 +179,9 @@ describe('edit mode', () => {
     await fillField('Title', 'Changed');
     await pressControl('Back');
     await pressControl('Keep editing');
-    await waitFor(() => expect(screen.queryByText('Discard')).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByText('Discard')).not.toBeOnTheScreen(),
+    );
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Changed');
   });
 

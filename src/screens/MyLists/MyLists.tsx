@@ -11,7 +11,6 @@ import Logo from '../../components/Logo';
 import PullToRefresh from '../../components/PullToRefresh';
 import RejectedEditsNotice from '../../components/RejectedEditsNotice';
 import Screen from '../../components/Screen';
-import Skeleton, { SkeletonBlock } from '../../components/Skeleton';
 import { useLists } from '../../libs/hooks/useLists';
 import { useRefresh } from '../../libs/hooks/useRefresh';
 import { GUTTER } from '../../libs/layout';
@@ -20,6 +19,7 @@ import type { ScreenProps } from '../../types/navigation';
 import ArchiveToggle from './ArchiveToggle';
 import InviteCard from './InviteCard';
 import ListCard from './ListCard';
+import ListCardsSkeleton from './ListCardsSkeleton';
 import { useReceivedInvites } from './useReceivedInvites';
 
 const ARCHIVE_TOGGLE = 'archiveToggle';
@@ -59,12 +59,7 @@ export default function MyLists({
       );
     }
     if (isLoading) {
-      return (
-        <Skeleton style={styles.stack}>
-          <SkeletonBlock style={styles.skeletonCard} />
-          <SkeletonBlock style={styles.skeletonCard} />
-        </Skeleton>
-      );
+      return <ListCardsSkeleton />;
     }
     return (
       <EmptyState
@@ -140,5 +135,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: GUTTER },
   listHeader: { marginBottom: 14 },
   stack: { gap: 14 },
-  skeletonCard: { height: 177 },
 });

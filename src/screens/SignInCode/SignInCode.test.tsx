@@ -64,9 +64,10 @@ test('retries the same code after a connection failure', async () => {
   expect(await screen.findByText('My lists')).toBeVisible();
 });
 
-test('disables resending during the cooldown', async () => {
+test('offers no resend during the cooldown', async () => {
   await renderCodeEntry();
-  expect(screen.getByRole('button', { name: /^New code in/ })).toBeDisabled();
+  expect(screen.getByText(/^You can ask for a new code in/)).toBeVisible();
+  expect(screen.queryByText('Send a new code')).not.toBeOnTheScreen();
 });
 
 test('sends a new code after the cooldown', async () => {

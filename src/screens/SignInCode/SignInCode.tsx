@@ -104,18 +104,24 @@ export default function SignInCode({
           onChange={changeCode}
         />
       </Field>
-      <Button
-        variant="plain"
-        icon="refresh"
-        label={
-          remainingSeconds > 0
-            ? t('signIn.resendIn', { seconds: remainingSeconds })
-            : t('signIn.resend')
-        }
-        isDisabled={remainingSeconds > 0}
-        isLoading={codeRequest.isRunning}
-        onPress={resendCode}
-      />
+      {remainingSeconds > 0 ? (
+        <AppText
+          variant="detail"
+          color="mutedText"
+          isCentered
+          style={styles.cooldown}
+        >
+          {t('signIn.resendIn', { seconds: remainingSeconds })}
+        </AppText>
+      ) : (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('signIn.resend')}
+          isLoading={codeRequest.isRunning}
+          onPress={resendCode}
+        />
+      )}
     </Screen>
   );
 }
@@ -124,4 +130,5 @@ const styles = StyleSheet.create({
   content: { gap: 20 },
   title: { marginBottom: 8 },
   field: { gap: 10 },
+  cooldown: { paddingVertical: 15 },
 });
