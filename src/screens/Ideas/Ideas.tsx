@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
-import Screen from '../../components/Screen';
+import ListUnavailable from '../../components/ListUnavailable';
+import { useList } from '../../libs/hooks/useList';
+import type { ScreenProps } from '../../types/navigation';
+import IdeaBrowser from './IdeaBrowser';
 
-export default function Ideas(): ReactElement {
-  return <Screen title="Ideas">{null}</Screen>;
+export default function Ideas({ route }: ScreenProps<'Ideas'>): ReactElement {
+  const list = useList(route.params.listId);
+  return list ? <IdeaBrowser list={list} /> : <ListUnavailable />;
 }

@@ -1,0 +1,80 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Skeleton from '../../components/Skeleton';
+import { GUTTER } from '../../libs/layout';
+import type { Idea } from '../../types/generated';
+import IdeaCard, { CARD_MARGIN, IdeaCardSkeleton } from './IdeaCard';
+
+const SKELETON_CARD_COUNT = 6;
+
+interface IdeaGridProps {
+  ideas: Idea[];
+  addedIdeaIds: Set<string | null>;
+  /** Shown while `ideas` is empty. */
+  placeholder: ReactElement;
+  refreshControl: FlatListProps<Idea>['refreshControl'];
+  onAdd(idea: Idea): void;
+  onOpen(idea: Idea): void;
+}
+
+export default function IdeaGrid({
+  ideas,
+  addedIdeaIds,
+  placeholder,
+  refreshControl,
+  onAdd,
+  onOpen,
+}: IdeaGridProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlatList<Idea>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [ideas]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={ideas}
+      numColumns={2}
+      initialNumToRender={4}
+      windowSize={7}
+      renderItem={({ item: idea }) => (
+        <IdeaCard
+          idea={idea}
+          isOnList={addedIdeaIds.has(idea.id)}
+          onAdd={onAdd}
+          onOpen={onOpen}
+        />
+      )}
+      ListEmptyComponent={placeholder}
+      refreshControl={refreshControl}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + GUTTER },
+      ]}
+    />
+  );
+}
+
+export function IdeaGridSkeleton(): ReactElement {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <IdeaCardSkeleton key={index} />
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: GUTTER - CARD_MARGIN,
+    paddingTop: 4,
+  },
+  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+});
