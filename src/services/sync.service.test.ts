@@ -1,6 +1,6 @@
 import { accountStateAtom } from '../state/lists.atoms';
 import { advanceTime, Scenario } from '../testing/startApp';
-import { deleteList, updateList } from '../types/generated';
+import { deleteItem, deleteList, updateList } from '../types/generated';
 
 jest.useFakeTimers();
 
@@ -247,6 +247,25 @@ describe('refreshing', () => {
     await advanceTime();
 
     expect([...shownQuantities]).toEqual([2]);
+  });
+
+  test('does not show a resent item that another member has deleted', async () => {
+    const scenario = await Scenario.start();
+    const listId = scenario.list.id;
+    scenario.api.loseNextResponse('createItem');
+    scenario.api.failNext('createItem', { status: 503, code: 'unavailable' });
+    const draft = { name: 'Lamp', quantity: 1, source: 'manual' } as const;
+    const itemId = await scenario.account.items.addItem(listId, draft);
+    await advanceTime();
+    await deleteItem({
+      ...scenario.createOtherClient(),
+      path: { listId, itemId },
+    });
+    await scenario.account.sync.refresh();
+
+    await advanceTime(30_000);
+
+    expect(scenario.items).toEqual([]);
   });
 
   test('keeps refreshing while an edit fails', async () => {
