@@ -18,6 +18,8 @@ export interface IncomingLinkService {
   start(): Unsubscribe;
   /** Returns each waiting link once, oldest first. */
   takeLinks(): IncomingLink[];
+  /** Makes an invite wait again. Call it after sign-out, to open the invite with the next account. */
+  keepInvite(token: string): void;
 }
 
 export function createIncomingLinkService(
@@ -58,6 +60,7 @@ export function createIncomingLinkService(
       runExclusive(restoreUrls);
       return device.incomingLinks.subscribe(receiveUrl);
     },
+    keepInvite: token => receiveUrl(`oskastund://invites/${token}`),
     takeLinks() {
       const urls = store.get(incomingUrlsAtom);
       setUrls([]);
