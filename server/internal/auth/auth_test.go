@@ -17,7 +17,7 @@ func TestVerifyPassword(t *testing.T) {
 	if err != nil {
 		t.Fatal(err)
 	}
-	for password, expected := range map[string]bool{"jól2027": true, "jo\u0301l2027": true, "jól2027 ": true, "jol2027": false} {
+	for password, expected := range map[string]bool{"jól2027": true, "jo\u0301l2027": true, "  jól2027  ": true, "jol2027": false} {
 		if actual, err := VerifyPassword(t.Context(), hash, password); err != nil || actual != expected {
 			t.Errorf("VerifyPassword(%q) = %t, %v; expected %t", password, actual, err, expected)
 		}

@@ -76,7 +76,7 @@ func TestParseBankAccount(t *testing.T) {
 }
 
 func TestParseKennitala(t *testing.T) {
-	assertParsed(t, ParseKennitala, map[string]string{"010190-1239": "0101901239", " 010190 1239 ": "0101901239", "010190-123": ""})
+	assertParsed(t, ParseKennitala, map[string]string{"010190-1239": "0101901239", "010190 1239\n": "0101901239", "010190-123": ""})
 }
 
 func TestParseBarcode(t *testing.T) {
