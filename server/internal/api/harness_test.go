@@ -116,10 +116,14 @@ func (h *harness) createItem(list model.GiftList, item model.Item) model.Item {
 }
 
 func (h *harness) reserveItem(item model.Item, quantity int) {
-	const query = `
-		INSERT INTO reservations (id, list_id, item_id, guest_name, quantity, message, guest_token_hash, created_at)
-		VALUES (?, ?, ?, 'Secret Guest', ?, 'Secret message', REPEAT('0', 64), UTC_TIMESTAMP(3))`
-	h.db.MustExec(query, model.NewID(), item.ListID, item.ID, quantity)
+	h.t.Helper()
+	reservation := model.Reservation{
+		ID: model.NewID(), ListID: item.ListID, ItemID: item.ID, Quantity: quantity,
+		GuestName: "Secret Guest", Message: new("Secret message"), GuestTokenHash: model.NewID(),
+	}
+	if err := h.Store.ReserveItem(h.t.Context(), reservation); err != nil {
+		h.t.Fatal(err)
+	}
 }
 
 func (h *harness) countRows(tableAndCondition string, arguments ...any) (rowCount int) {

@@ -76,3 +76,11 @@ func TestDeletionsRespondTheSameWithAndWithoutReservations(t *testing.T) {
 		})
 	}
 }
+
+func TestReservationChangesOnlyTheProgress(t *testing.T) {
+	scenario := createScenario(startServer(t))
+	expected := scenario.owner.getList(scenario.list.ID)
+	expected.Progress.ReservedUnits, expected.Progress.ReservedPercent = 1, 25
+	scenario.reserveItem(scenario.items[0], 1)
+	assertEqual(t, scenario.owner.getList(scenario.list.ID), expected)
+}
