@@ -1,6 +1,144 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
+import ErrorState from '../../components/ErrorState';
+import Field from '../../components/Field';
+import Illustration from '../../components/Illustration';
+import ListUnavailable from '../../components/ListUnavailable';
+import Notice from '../../components/Notice';
+import PullToRefresh from '../../components/PullToRefresh';
 import Screen from '../../components/Screen';
+import Skeleton, { SkeletonBlock } from '../../components/Skeleton';
+import { useList } from '../../libs/hooks/useList';
+import { GUTTER } from '../../libs/layout';
+import type { ScreenProps } from '../../types/navigation';
+import InviteRow from './InviteRow';
+import InviteSheet from './InviteSheet';
+import LeaveListRow from './LeaveListRow';
+import MemberRow from './MemberRow';
+import { PERSON_ROW_HEIGHT } from './PersonRow';
+import { useMembers } from './useMembers';
 
-export default function CoManagers(): ReactElement {
-  return <Screen title="CoManagers">{null}</Screen>;
+const MAX_CO_MANAGERS = 5;
+
+export default function CoManagers({
+  route,
+}: ScreenProps<'CoManagers'>): ReactElement {
+  const { t } = useTranslation();
+  const { listId } = route.params;
+  const list = useList(listId);
+  const { data, error, reload, pullToRefresh, isRefreshing } =
+    useMembers(listId);
+  const [isInviting, setIsInviting] = useState(false);
+
+  if (!list || error?.code === 'list_not_found') {
+    return <ListUnavailable />;
+  }
+  if (!data) {
+    return (
+      <Screen title={t('coManagers.title')}>
+        {error ? (
+          <ErrorState error={error} onRetry={reload} />
+        ) : (
+          <>
+            <Introduction />
+            <Skeleton style={styles.skeleton}>
+              <SkeletonBlock style={styles.skeletonLabel} />
+              <SkeletonBlock style={styles.skeletonRow} />
+              <SkeletonBlock style={styles.skeletonRow} />
+            </Skeleton>
+          </>
+        )}
+      </Screen>
+    );
+  }
+
+  const { members, invites } = data;
+  const coManagerCount = members.filter(({ role }) => role !== 'owner').length;
+  const isFull = coManagerCount >= MAX_CO_MANAGERS;
+  return (
+    <Screen
+      title={t('coManagers.title')}
+      refreshControl={
+        <PullToRefresh refreshing={isRefreshing} onRefresh={pullToRefresh} />
+      }
+      footer={
+        isFull ? (
+          <Notice
+            tone="neutral"
+            message={t('coManagers.full', { max: MAX_CO_MANAGERS })}
+          />
+        ) : (
+          <Button
+            icon="person-add-outline"
+            label={t('coManagers.invite')}
+            onPress={() => setIsInviting(true)}
+          />
+        )
+      }
+    >
+      <ErrorNotice error={error} />
+      <Introduction />
+      <Field
+        label={t('coManagers.members')}
+        hint={t('coManagers.usage', {
+          total: coManagerCount,
+          max: MAX_CO_MANAGERS,
+        })}
+      >
+        {members.map(member => (
+          <MemberRow
+            key={member.userId}
+            listId={listId}
+            member={member}
+            onRemoved={reload}
+          />
+        ))}
+      </Field>
+      {invites.length > 0 && (
+        <Field label={t('coManagers.pendingInvites')}>
+          {invites.map(invite => (
+            <InviteRow key={invite.id} invite={invite} onChanged={reload} />
+          ))}
+        </Field>
+      )}
+      {list.role !== 'owner' && <LeaveListRow list={list} />}
+      <InviteSheet
+        listId={listId}
+        isVisible={isInviting}
+        onInvited={reload}
+        onClose={() => setIsInviting(false)}
+      />
+    </Screen>
+  );
 }
+
+function Introduction(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.introduction}>
+      <Illustration name="handshake" size={72} />
+      <AppText role="heading" variant="section" isCentered>
+        {t('coManagers.introductionTitle')}
+      </AppText>
+      <AppText variant="detail" color="mutedText" isCentered>
+        {t('coManagers.introductionMessage')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 8,
+  },
+  skeleton: { gap: 6 },
+  skeletonLabel: { width: 96, height: 18 },
+  skeletonRow: { height: PERSON_ROW_HEIGHT },
+});
