@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import IconBadge from '../../components/IconBadge';
 import Touchable from '../../components/Touchable';
 import { useColors } from '../../libs/hooks/useColors';
 import { RADIUS } from '../../libs/layout';
+
+const MIN_WIDTH = 130;
 
 interface MethodTileProps {
   icon: IconName;
@@ -14,7 +16,7 @@ interface MethodTileProps {
   onPress(): void;
 }
 
-/** Takes half of a wrapping row. */
+/** Takes half of a wrapping row, or all of it with large text. */
 export default function MethodTile({
   icon,
   title,
@@ -22,12 +24,16 @@ export default function MethodTile({
   onPress,
 }: MethodTileProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={title}
       accessibilityHint={description}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors.surface }]}
+      style={[
+        styles.tile,
+        { minWidth: MIN_WIDTH * fontScale, backgroundColor: colors.surface },
+      ]}
     >
       <IconBadge icon={icon} />
       <AppText variant="bodyStrong" style={styles.title}>

@@ -18,7 +18,7 @@ export default function IdeaImage({
   return (
     <ItemImage
       imageKey={idea.imageKey}
-      inset={26}
+      inset={22}
       placeholderSize={40}
       style={[{ backgroundColor }, style]}
     />

@@ -77,6 +77,6 @@ export default function IdeaSheet({
 }
 
 const styles = StyleSheet.create({
-  image: { height: 190 },
+  image: { width: '100%', aspectRatio: 2 },
   details: { gap: 2 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
+import ErrorNotice from '../../components/ErrorNotice';
 import IconBadge from '../../components/IconBadge';
 import ItemImage from '../../components/ItemImage';
 import Notice from '../../components/Notice';
@@ -16,6 +17,8 @@ import type { ItemPhoto } from './useItemPhoto';
 
 export const IMAGE_HEIGHT = 176;
 const IMAGE_INSET = 12;
+/** A retry with the same photo would fail in the same way. */
+const UNUSABLE_PHOTO_CODES = ['photo_failed', 'invalid_image', 'too_large'];
 
 interface ImageFieldProps {
   imageKey: string | null;
@@ -31,6 +34,7 @@ export default function ImageField({
   const { CachedImage } = useDevice();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hasImage = imageKey !== null || photo.previewUri !== null;
+  const isUnusable = UNUSABLE_PHOTO_CODES.includes(photo.error?.code ?? '');
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -73,7 +77,8 @@ export default function ImageField({
           </AppText>
         </Touchable>
       )}
-      {photo.error && (
+      {isUnusable && <ErrorNotice error={photo.error} />}
+      {photo.error && !isUnusable && (
         <Notice
           tone="danger"
           message={t('photo.uploadFailed')}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Field from '../../components/Field';
 import FormTextField from '../../components/FormTextField';
@@ -20,6 +20,9 @@ import type { ItemDraft } from '../../types/list';
 import ImageField from './ImageField';
 import type { ItemFormState } from './useItemForm';
 
+/** With large text, the price and the quantity each get a row. */
+const MIN_COLUMN_WIDTH = 130;
+
 interface ItemFieldsProps {
   itemForm: ItemFormState;
   /** The item or draft that the form started from. */
@@ -34,6 +37,8 @@ export default function ItemFields({
 }: ItemFieldsProps): ReactElement {
   const { t } = useTranslation();
   const showErrorToast = useErrorToast();
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * fontScale };
   const { control, setFocus, setValue } = form;
   const { field: quantity } = useController({ control, name: 'quantity' });
   const { field: favourite } = useController({ control, name: 'favourite' });
@@ -78,7 +83,7 @@ export default function ItemFields({
             inputMode="numeric"
             autoComplete="off"
             onBlur={formatPriceText}
-            style={styles.column}
+            style={columnStyle}
           />
           <Stepper
             label={t('itemForm.quantity')}
@@ -86,7 +91,7 @@ export default function ItemFields({
             min={1}
             max={LIMITS.quantityMax}
             onChange={quantity.onChange}
-            style={styles.column}
+            style={columnStyle}
           />
         </View>
       </Field>
@@ -143,7 +148,7 @@ export default function ItemFields({
             selectable
             variant="caption"
             color="mutedText"
-            style={styles.column}
+            style={styles.barcodeText}
           >
             {t('itemForm.barcode', { barcode: item.barcode })}
           </AppText>
@@ -154,7 +159,7 @@ export default function ItemFields({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12 },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   barcode: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  barcodeText: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getHostname } from '../../libs/utils/url.utils';
 import type { RootStackParamList } from '../../types/navigation';
@@ -12,7 +13,13 @@ export default function NewItem({
   photoUri,
   notice,
 }: Omit<RootStackParamList['ItemForm'], 'itemId'>): ReactElement {
-  const { result, skip, retry } = useDraftLookup(draft);
+  const navigation = useNavigation();
+  const { result, skip } = useDraftLookup(draft);
+
+  /** Replacing the route asks before typed text is discarded. */
+  function retryLookup(): void {
+    navigation.dispatch(StackActions.replace('ItemForm', { listId, draft }));
+  }
 
   if (result === null) {
     const subject = draft.url ? getHostname(draft.url) : draft.barcode;
@@ -24,7 +31,7 @@ export default function NewItem({
       draft={{ ...draft, ...result.details }}
       photoUri={photoUri}
       notice={result.failure ?? notice}
-      onRetryLookup={retry}
+      onRetryLookup={retryLookup}
     />
   );
 }

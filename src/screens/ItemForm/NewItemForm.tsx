@@ -54,7 +54,10 @@ export default function NewItemForm({
 
   async function saveItem(values: ItemFormOutput): Promise<void> {
     await addItem(listId, { ...values, source, barcode });
-    showToast({ message: t('itemForm.added', { title }) });
+    // After a share the next screen can be another picker, which does not show the new item.
+    if (source === 'share') {
+      showToast({ message: t('itemForm.added', { title }) });
+    }
   }
 
   function leaveForm(): void {
@@ -70,8 +73,6 @@ export default function NewItemForm({
 
   const itemForm = useItemForm({ item: draft, photoUri, saveItem, leaveForm });
   const linkText = useWatch({ control: itemForm.form.control, name: 'url' });
-  // A retry replaces the form, so it is offered only while that loses nothing.
-  const canRetry = notice && NOTICES[notice].canRetry && !itemForm.hasChanges;
 
   return (
     <Screen
@@ -84,7 +85,7 @@ export default function NewItemForm({
           icon={NOTICES[notice].icon}
           message={t(`itemForm.notices.${notice}`)}
           action={
-            canRetry
+            NOTICES[notice].canRetry
               ? { label: t('common.retry'), onPress: onRetryLookup }
               : undefined
           }

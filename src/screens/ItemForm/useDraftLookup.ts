@@ -25,7 +25,6 @@ interface DraftLookup {
   result: LookupResult | null;
   /** Ends the lookup without details, and ignores its response. */
   skip(): void;
-  retry(): void;
 }
 
 const EMPTY_RESULT: LookupResult = { details: {} };
@@ -90,6 +89,5 @@ export function useDraftLookup({ url, barcode }: Details): DraftLookup {
   return {
     result,
     skip: () => setResult(EMPTY_RESULT),
-    retry: () => setResult(null),
   };
 }

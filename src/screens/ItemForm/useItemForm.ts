@@ -25,7 +25,6 @@ interface ItemFormOptions {
 export interface ItemFormState {
   form: UseFormReturn<ItemFormInput, unknown, ItemFormOutput>;
   photo: ItemPhoto;
-  hasChanges: boolean;
   /** Validates and saves. During a photo upload it saves when the upload has succeeded. */
   submitForm(): void;
   isSaving: boolean;
@@ -88,7 +87,6 @@ export function useItemForm({
   return {
     form,
     photo,
-    hasChanges,
     submitForm: () => submitForm(),
     isSaving: phase !== 'editing' || saving.isRunning,
     saveError: saving.error,
