@@ -57,6 +57,20 @@ test('opens one list picker for a share while the app is running', async () => {
   );
 });
 
+test('closes an open sheet when a share arrives', async () => {
+  const { api, user, device } = createSignedInFakes();
+  const list = api.seedList(user);
+  await renderApp(device);
+  await openScreen('ListEditor', { listId: list.id });
+  await pressControl('No spoilers');
+  await act(async () => device.openLink(SHARE_LINK));
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Got it', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
+  );
+});
+
 test.each([
   [SHARE_LINK, 'ShareTarget'],
   ['oskastund://invites/abc123', 'AcceptInvite'],

@@ -1,4 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -42,6 +48,13 @@ export default function BottomSheet({
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: `${(1 - progress.get()) * 100}%` }],
   }));
+
+  // An incoming link can open another screen, which a sheet left open would cover.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', onClose) : undefined),
+    [isVisible, navigation, onClose],
+  );
 
   if (!isMounted) {
     return null;

@@ -27,7 +27,7 @@ export default function ItemList({ list }: { list: ListView }): ReactElement {
   const [menuItem, setMenuItem] = useState<ListItem | null>(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const listRef = useRef<FlatList<ListItem>>(null);
-  useScrollToAddedItem(listRef, items.length);
+  const stopScrolling = useScrollToAddedItem(listRef, items.length);
 
   const openMenu = useCallback((item: ListItem) => {
     setMenuItem(item);
@@ -54,7 +54,6 @@ export default function ItemList({ list }: { list: ListView }): ReactElement {
     <>
       <ReorderableList
         ref={listRef}
-        testID="item-list"
         data={items}
         keyExtractor={item => item.id}
         renderItem={renderItem}
@@ -67,6 +66,7 @@ export default function ItemList({ list }: { list: ListView }): ReactElement {
         onDragStart={drag.onDragStart}
         onDragEnd={drag.onDragEnd}
         onReorder={({ from, to }) => moveItem(from, to)}
+        onTouchStart={stopScrolling}
         refreshControl={
           <PullToRefresh
             // On Android, dragging a row down would also pull the control.

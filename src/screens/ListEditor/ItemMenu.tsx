@@ -1,13 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import BottomSheet from '../../components/BottomSheet';
-import ListPicker from '../../components/ListPicker';
+import CopyItemSheet from '../../components/CopyItemSheet';
 import OptionSheet, { type Option } from '../../components/OptionSheet';
-import { useErrorToast } from '../../libs/hooks/useErrorToast';
-import { useItemActions } from '../../libs/hooks/useItemActions';
-import { useLists } from '../../libs/hooks/useLists';
-import { useToast } from '../../libs/hooks/useToast';
-import type { ListItem, ListView } from '../../types/list';
+import { useCopyTargets } from '../../libs/hooks/useCopyTargets';
+import type { ListItem } from '../../types/list';
 import type { ItemCommand, RunItemCommand } from './useItemCommands';
 
 type MenuCommand = ItemCommand | 'copy';
@@ -29,13 +25,8 @@ export default function ItemMenu({
   onClose,
 }: ItemMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { copyItem } = useItemActions();
-  const showToast = useToast();
-  const showErrorToast = useErrorToast();
-  const [isListPickerVisible, setIsListPickerVisible] = useState(false);
-  const otherLists = useLists().lists.filter(
-    list => list.status === 'active' && list.id !== item.listId,
-  );
+  const [isCopySheetVisible, setIsCopySheetVisible] = useState(false);
+  const copyTargets = useCopyTargets(item);
   const index = items.findIndex(({ id }) => id === item.id);
 
   const options: (Option<MenuCommand> | false)[] = [
@@ -60,7 +51,7 @@ export default function ItemMenu({
       icon: 'arrow-down',
       label: t('listEditor.moveDown'),
     },
-    otherLists.length > 0 && {
+    copyTargets.length > 0 && {
       value: 'copy',
       icon: 'copy-outline',
       label: t('listEditor.copy'),
@@ -73,12 +64,6 @@ export default function ItemMenu({
     },
   ];
 
-  async function copyToList({ id, title }: ListView): Promise<void> {
-    setIsListPickerVisible(false);
-    await copyItem(item, id);
-    showToast({ message: t('listEditor.copied', { title }) });
-  }
-
   return (
     <>
       <OptionSheet
@@ -88,20 +73,15 @@ export default function ItemMenu({
         onClose={onClose}
         onSelect={command =>
           command === 'copy'
-            ? setIsListPickerVisible(true)
+            ? setIsCopySheetVisible(true)
             : onCommand(command, item)
         }
       />
-      <BottomSheet
-        isVisible={isListPickerVisible}
-        title={t('listEditor.copyTitle')}
-        onClose={() => setIsListPickerVisible(false)}
-      >
-        <ListPicker
-          lists={otherLists}
-          onSelect={list => copyToList(list).catch(showErrorToast)}
-        />
-      </BottomSheet>
+      <CopyItemSheet
+        item={item}
+        isVisible={isCopySheetVisible}
+        onClose={() => setIsCopySheetVisible(false)}
+      />
     </>
   );
 }

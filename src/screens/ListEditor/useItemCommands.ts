@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Linking } from 'react-native';
+import { useDeleteWithUndo } from '../../libs/hooks/useDeleteWithUndo';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useItemActions } from '../../libs/hooks/useItemActions';
 import { useLatestRef } from '../../libs/hooks/useLatestRef';
-import { useToast } from '../../libs/hooks/useToast';
-import { UNDO_WINDOW_MS } from '../../services/items.service';
 import type { ListItem } from '../../types/list';
 
 export type ItemCommand =
@@ -32,7 +31,7 @@ export function useItemCommands(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const itemActions = useItemActions();
-  const showToast = useToast();
+  const deleteWithUndo = useDeleteWithUndo();
   const showErrorToast = useErrorToast();
 
   async function moveBy(item: ListItem, offset: number): Promise<void> {
@@ -45,23 +44,6 @@ export function useItemCommands(
     AccessibilityInfo.announceForAccessibility(
       t('listEditor.moved', { position: toIndex + 1, total: items.length }),
     );
-  }
-
-  async function deleteWithUndo(item: ListItem): Promise<void> {
-    const deletion = await itemActions.deleteItem(item);
-    async function undoDeletion(): Promise<void> {
-      if (!(await deletion.undo())) {
-        showToast({ message: t('listEditor.undoExpired') });
-      }
-    }
-    showToast({
-      message: t('listEditor.removed', { name: item.name }),
-      durationMs: UNDO_WINDOW_MS,
-      action: {
-        label: t('common.undo'),
-        onPress: () => undoDeletion().catch(showErrorToast),
-      },
-    });
   }
 
   const handlers: Record<ItemCommand, (item: ListItem) => unknown> = {
