@@ -100,7 +100,11 @@ export default function IdeaBrowser({
   }
 
   return (
-    <Screen title={t('addItem.ideas.title')} isScrollable={false}>
+    <Screen
+      title={t('addItem.ideas.title')}
+      isScrollable={false}
+      hasOfflineBanner={!ideas.error}
+    >
       <SearchField query={query} onChange={setQuery} />
       <FilterBar filters={filters} onChange={setFilters} />
       <IdeaGrid

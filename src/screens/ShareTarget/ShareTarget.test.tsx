@@ -39,7 +39,7 @@ async function renderWithList() {
 const pickList = () => pressControl(/^Embla, Birthday/);
 
 function getRouteNames() {
-  return navigationRef.getRootState().routes.map(route => route.name);
+  return navigationRef.getRootState()?.routes.map(route => route.name);
 }
 
 test('adds the link within shared text to the picked list', async () => {
