@@ -3,6 +3,7 @@ package guest
 import (
 	"context"
 	"fmt"
+	"net"
 	"net/http"
 	"time"
 
@@ -35,18 +36,39 @@ func (s *Server) streamEvents(w http.ResponseWriter, r *http.Request) {
 	case !s.versions.subscribe(request.ListAccess):
 		w.WriteHeader(http.StatusServiceUnavailable)
 	default:
-		defer s.versions.unsubscribe(request.ID)
-		w.Header().Set("Content-Type", "text/event-stream")
-		w.Header().Set("X-Accel-Buffering", "no")
-		s.sendVersions(r.Context(), w, request.ListAccess)
+		connection, err := startEventStream(w)
+		if err != nil {
+			s.versions.unsubscribe(request.ID)
+			s.logger.Error("starting the event stream failed", "error", err)
+			return
+		}
+		go s.sendVersions(connection, request.ListAccess)
 	}
 }
 
-func (s *Server) sendVersions(ctx context.Context, w http.ResponseWriter, granted model.ListAccess) {
-	// The server's read timeout would end the stream.
-	if err := http.NewResponseController(w).SetReadDeadline(time.Time{}); err != nil {
-		s.logger.Error("clearing the stream's read deadline failed", "error", err)
-	}
+// startEventStream sends the response header and takes over the HTTP/1.1 connection. That releases
+// the request's buffers and stack, which are most of the memory of an idle stream.
+func startEventStream(w http.ResponseWriter) (net.Conn, error) {
+	w.Header().Set("Content-Type", "text/event-stream")
+	w.Header().Set("X-Accel-Buffering", "no")
+	// net/http then sends the body without chunks, to end when the connection closes.
+	w.Header().Set("Transfer-Encoding", "identity")
+	w.WriteHeader(http.StatusOK)
+	connection, _, err := http.NewResponseController(w).Hijack()
+	return connection, err
+}
+
+// sendVersions owns connection and the subscription to granted.ID.
+func (s *Server) sendVersions(connection net.Conn, granted model.ListAccess) {
+	defer s.versions.unsubscribe(granted.ID)
+	defer connection.Close()
+	disconnected := make(chan struct{})
+	go func() {
+		defer close(disconnected)
+		// The client sends nothing more, so Read returns when either side closes.
+		_, _ = connection.Read(make([]byte, 1))
+	}()
+
 	heartbeat := time.NewTicker(heartbeatInterval)
 	defer heartbeat.Stop()
 	for {
@@ -56,7 +78,7 @@ func (s *Server) sendVersions(ctx context.Context, w http.ResponseWriter, grante
 		if state.isDeleted || version > granted.ContentVersion && !hasSameCredentials(state.access, granted) {
 			version = endedVersion
 		}
-		if err := writeEvent(w, version); err != nil || version == endedVersion {
+		if err := writeEvent(connection, version); err != nil || version == endedVersion {
 			return
 		}
 		select {
@@ -64,7 +86,7 @@ func (s *Server) sendVersions(ctx context.Context, w http.ResponseWriter, grante
 		case <-heartbeat.C:
 		case <-s.versions.stopped:
 			return
-		case <-ctx.Done():
+		case <-disconnected:
 			return
 		}
 	}
@@ -74,17 +96,10 @@ func hasSameCredentials(a, b model.ListAccess) bool {
 	return a.Slug == b.Slug && getValueOrZero(a.PasswordHash) == getValueOrZero(b.PasswordHash)
 }
 
-func writeEvent(w http.ResponseWriter, version int64) error {
-	controller := http.NewResponseController(w)
-	if err := controller.SetWriteDeadline(time.Now().Add(eventWriteTimeout)); err != nil {
+func writeEvent(connection net.Conn, version int64) error {
+	if err := connection.SetWriteDeadline(time.Now().Add(eventWriteTimeout)); err != nil {
 		return err
 	}
-	if _, err := fmt.Fprintf(w, "data: %d\n\n", version); err != nil {
-		return err
-	}
-	if err := controller.Flush(); err != nil {
-		return err
-	}
-	// HTTP/2 resets a stream when its write deadline passes, even while it is idle.
-	return controller.SetWriteDeadline(time.Time{})
+	_, err := fmt.Fprintf(connection, "data: %d\n\n", version)
+	return err
 }

@@ -54,7 +54,7 @@ func (s *Server) findOwnReservations(r *http.Request, request listRequest) (*own
 
 func writeList(w http.ResponseWriter, r *http.Request, list *renderedList, personal personalization) error {
 	if personal == (personalization{}) && acceptsGzip(r) {
-		writeHTML(w, http.StatusOK, list.gzipPage, true)
+		writeHTML(w, r, http.StatusOK, list.gzipPage, true)
 		return nil
 	}
 	data, err := list.buildPage(personal)

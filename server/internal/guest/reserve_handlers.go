@@ -8,7 +8,7 @@ import (
 	"oskastund/server/internal/model"
 )
 
-// requireGuest keeps a locked-out browser at the gate, and a member's browser away from remaining quantities.
+// requireGuest keeps a browser without the password at the gate, and a member's browser away from remaining quantities.
 func (s *Server) requireGuest(next func(http.ResponseWriter, *http.Request, listRequest) error) handler {
 	return func(w http.ResponseWriter, r *http.Request) error {
 		request, err := s.readListRequest(w, r)

@@ -29,17 +29,19 @@ func writePage(w http.ResponseWriter, r *http.Request, status int, name string, 
 	if isCompressed {
 		body = compressGzip(body)
 	}
-	writeHTML(w, status, body, isCompressed)
+	writeHTML(w, r, status, body, isCompressed)
 	return nil
 }
 
-func writeHTML(w http.ResponseWriter, status int, body []byte, isCompressed bool) {
+func writeHTML(w http.ResponseWriter, r *http.Request, status int, body []byte, isCompressed bool) {
 	header := w.Header()
 	header.Set("Content-Type", "text/html; charset=utf-8")
 	header.Set("Content-Security-Policy", contentSecurityPolicy)
 	header.Set("Referrer-Policy", "same-origin")
-	header.Set("X-Robots-Tag", "noindex")
 	header.Set("Cache-Control", "private, no-store")
+	if isPublicPage := r.URL.Path == "/" || r.URL.Path == "/privacy"; !isPublicPage {
+		header.Set("X-Robots-Tag", "noindex")
+	}
 	writeBody(w, status, body, isCompressed)
 }
 

@@ -61,7 +61,11 @@ document.addEventListener('change', ({ target }) => {
 });
 
 showToast(document.getElementById('toast').textContent);
-if (document.getElementById('list')?.dataset.events) {
+// A browser without <dialog> uses the plain forms.
+if (
+  document.getElementById('list')?.dataset.events &&
+  window.HTMLDialogElement
+) {
   if (/reserved=|cancelled=/.test(location.search)) {
     saveFilter();
   }

@@ -54,10 +54,14 @@ export function applyListPage(page) {
   const anchorTop = anchor?.getBoundingClientRect().top;
 
   document.title = page.title;
-  document.documentElement.lang = page.documentElement.lang;
+  // Assigning even the same language restyles every card.
+  if (document.documentElement.lang !== page.documentElement.lang) {
+    document.documentElement.lang = page.documentElement.lang;
+  }
   patchNode(document.getElementById('style'), page.getElementById('style'));
   patchNode(document.getElementById('page'), page.getElementById('page'));
 
+  // Not every browser anchors the scroll position by itself.
   if (anchor && window.scrollY > 0) {
     window.scrollBy(0, anchor.getBoundingClientRect().top - anchorTop);
   }

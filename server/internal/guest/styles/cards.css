@@ -14,6 +14,11 @@
   box-shadow: var(--shadow);
   scroll-margin-top: 25vh;
 }
+/* A long list costs no more layout than its first 50 cards. */
+.card:nth-child(n + 51) {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 18rem;
+}
 .tile,
 .thumbnail {
   position: relative;
