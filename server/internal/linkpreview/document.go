@@ -1,16 +1,13 @@
 package linkpreview
 
 import (
-	"bytes"
 	"cmp"
-	"fmt"
 	"net/url"
 	"slices"
 	"strings"
 
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/atom"
-	"golang.org/x/net/html/charset"
 
 	"oskastund/server/internal/model"
 )
@@ -38,16 +35,7 @@ type document struct {
 	hasChallengeElement   bool
 }
 
-func parseDocument(body []byte, contentType string, pageURL *url.URL) (*document, error) {
-	text, err := charset.NewReader(bytes.NewReader(body), contentType)
-	if err != nil {
-		return nil, fmt.Errorf("decode page: %w", err)
-	}
-	root, err := html.Parse(text)
-	if err != nil {
-		return nil, fmt.Errorf("parse HTML: %w", err)
-	}
-
+func readDocument(root *html.Node, pageURL *url.URL) *document {
 	page := &document{url: pageURL, meta: map[string]string{}}
 	for node := range root.Descendants() {
 		// An SVG element has a namespace, and may have a <title> of its own.
@@ -55,7 +43,7 @@ func parseDocument(body []byte, contentType string, pageURL *url.URL) (*document
 			page.readElement(node)
 		}
 	}
-	return page, nil
+	return page
 }
 
 func (d *document) readElement(element *html.Node) {
@@ -157,9 +145,4 @@ func readText(element *html.Node) string {
 	}
 	appendChildren(element)
 	return cleanText(text.String())
-}
-
-// isStruckOut reports the markup that shops use for the price before a sale.
-func isStruckOut(element *html.Node) bool {
-	return element.DataAtom == atom.Del || element.DataAtom == atom.S
 }

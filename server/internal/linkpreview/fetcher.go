@@ -12,6 +12,8 @@ import (
 	"strings"
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"oskastund/server/internal/media"
 	"oskastund/server/internal/model"
 )
@@ -25,12 +27,20 @@ const (
 	imageAcceptHeader = "image/jpeg, image/png, image/webp, image/gif"
 )
 
+// These bound memory: a fetch holds one response body, and a parsed page takes up to 60 times its size.
+const (
+	maxConcurrentFetches = 32
+	parseBudgetBytes     = maxPageBytes
+)
+
 var pageContentTypes = []string{"text/html", "application/xhtml+xml"}
 
 // Fetcher downloads product pages and stores their images.
 type Fetcher struct {
-	library   *media.Library
-	transport http.RoundTripper
+	library        *media.Library
+	transport      http.RoundTripper
+	fetchSemaphore *semaphore.Weighted
+	parseBudget    *semaphore.Weighted
 }
 
 type fetchResult struct {
@@ -42,7 +52,12 @@ type fetchResult struct {
 // NewFetcher returns a Fetcher that connects only to public addresses and to
 // those within allowedPrefixes.
 func NewFetcher(library *media.Library, allowedPrefixes []netip.Prefix) *Fetcher {
-	return &Fetcher{library: library, transport: newGuardedTransport(allowedPrefixes)}
+	return &Fetcher{
+		library:        library,
+		transport:      newGuardedTransport(allowedPrefixes),
+		fetchSemaphore: semaphore.NewWeighted(maxConcurrentFetches),
+		parseBudget:    semaphore.NewWeighted(parseBudgetBytes),
+	}
 }
 
 // FetchPreview reads the page at rawURL within Timeout, without the cache. A
@@ -59,6 +74,10 @@ func (f *Fetcher) FetchPreview(ctx context.Context, rawURL string) (model.LinkPr
 func (f *Fetcher) fetchPageAndImage(ctx context.Context, address string) (fetchResult, error) {
 	ctx, cancel := context.WithTimeout(ctx, Timeout)
 	defer cancel()
+	if err := f.fetchSemaphore.Acquire(ctx, 1); err != nil {
+		return fetchResult{}, fmt.Errorf("wait for one of %d fetches to end: %w", maxConcurrentFetches, err)
+	}
+	defer f.fetchSemaphore.Release(1)
 
 	product, err := f.fetchProduct(ctx, address)
 	if err != nil {
@@ -98,7 +117,16 @@ func (f *Fetcher) fetchProduct(ctx context.Context, address string) (Product, er
 	if err != nil {
 		return Product{}, fmt.Errorf("read response body: %w", err)
 	}
-	return runUntilDone(ctx, func() (Product, error) { return ParsePage(body, contentType, pageURL) })
+	return runUntilDone(ctx, func() (Product, error) { return f.parseWithinBudget(ctx, body, contentType, pageURL) })
+}
+
+func (f *Fetcher) parseWithinBudget(ctx context.Context, body []byte, contentType string, pageURL *url.URL) (Product, error) {
+	weight := int64(len(body))
+	if err := f.parseBudget.Acquire(ctx, weight); err != nil {
+		return Product{}, fmt.Errorf("wait for page parser: %w", err)
+	}
+	defer f.parseBudget.Release(weight)
+	return ParsePage(ctx, body, contentType, pageURL)
 }
 
 // fetchFirstImage returns the key of the first of imageURLs that can be stored.
@@ -130,7 +158,7 @@ func (f *Fetcher) fetchImage(ctx context.Context, imageURL string) (string, erro
 }
 
 // runUntilDone returns the result of work, or ctx's error if ctx ends first.
-// Parsing and decoding cannot be interrupted, so work then finishes in the
+// Decoding an image cannot be interrupted, so work then finishes in the
 // background. A panic in work becomes an error, because the HTTP server's
 // recovery does not cover this goroutine.
 func runUntilDone[T any](ctx context.Context, work func() (T, error)) (T, error) {

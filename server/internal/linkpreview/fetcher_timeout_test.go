@@ -57,3 +57,25 @@ func TestFetchPreviewSharesTheTimeoutWithTheImage(t *testing.T) {
 		assertProductPreview(t, preview, err, false)
 	})
 }
+
+func TestFetchPreviewWaitsWhileTheFetchLimitIsReached(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		fetcher := createFetcher(t, nil)
+		fetcher.transport = slowShopTransport{}
+		assertNoError(t, fetcher.fetchSemaphore.Acquire(t.Context(), maxConcurrentFetches))
+		if _, err := fetcher.FetchPreview(t.Context(), testPageURL); !errors.Is(err, context.DeadlineExceeded) {
+			t.Errorf("FetchPreview returned %v, expected context.DeadlineExceeded", err)
+		}
+	})
+}
+
+func TestFetchPreviewWaitsWhileTheParseBudgetIsInUse(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		fetcher := createFetcher(t, nil)
+		fetcher.transport = slowShopTransport{}
+		assertNoError(t, fetcher.parseBudget.Acquire(t.Context(), parseBudgetBytes))
+		if _, err := fetcher.FetchPreview(t.Context(), testPageURL); !errors.Is(err, context.DeadlineExceeded) {
+			t.Errorf("FetchPreview returned %v, expected context.DeadlineExceeded", err)
+		}
+	})
+}

@@ -2,6 +2,7 @@ package linkpreview
 
 import (
 	"cmp"
+	"context"
 	"errors"
 	"fmt"
 	"net/url"
@@ -32,15 +33,16 @@ type Product struct {
 // ParsePage reads the first 5 MB of body, which was served from pageURL with
 // contentType. Each field comes from the first source that has it: JSON-LD,
 // Open Graph, microdata, the document title. It makes no request.
-func ParsePage(body []byte, contentType string, pageURL *url.URL) (Product, error) {
+func ParsePage(ctx context.Context, body []byte, contentType string, pageURL *url.URL) (Product, error) {
 	if len(body) == 0 {
 		return Product{}, fmt.Errorf("%w: the body is empty", ErrNoProduct)
 	}
-	page, err := parseDocument(body[:min(len(body), maxPageBytes)], contentType, pageURL)
+	root, err := parseHTML(ctx, body[:min(len(body), maxPageBytes)], contentType)
 	if err != nil {
 		return Product{}, err
 	}
 
+	page := readDocument(root, pageURL)
 	host := getShopHost(pageURL)
 	rule := findHostRule(page)
 	shop := newShopIdentity(cmp.Or(cleanText(page.meta["og:site_name"]), rule.shop), host)

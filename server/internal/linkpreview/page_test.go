@@ -35,7 +35,7 @@ func parseURL(t testing.TB, address string) *url.URL {
 
 func parseMarkup(t testing.TB, address, markup string) Product {
 	t.Helper()
-	product, err := ParsePage([]byte(markup), htmlContentType, parseURL(t, address))
+	product, err := ParsePage(t.Context(), []byte(markup), htmlContentType, parseURL(t, address))
 	assertNoError(t, err)
 	return product
 }
@@ -133,12 +133,19 @@ func TestParsePageReadsTagsAfterALongScript(t *testing.T) {
 	assertNameAndPrice(t, parseMarkup(t, testPageURL, markup), "Púði", 4990)
 }
 
+func TestParsePageReadsUTF8WithoutADeclaredCharset(t *testing.T) {
+	markup := "<script>" + strings.Repeat("x", 2000) + "</script><title>Púði</title>"
+	product, err := ParsePage(t.Context(), []byte(markup), "text/html", parseURL(t, testPageURL))
+	assertNoError(t, err)
+	assertNameAndPrice(t, product, "Púði", 0)
+}
+
 func TestParsePageDecodesTheDeclaredCharset(t *testing.T) {
 	for contentType, markup := range map[string]string{
 		"text/html; charset=ISO-8859-1": "<title>P\xfa\xf0i</title>",
 		"text/html":                     "<meta charset=windows-1252><title>P\xfa\xf0i</title>",
 	} {
-		product, err := ParsePage([]byte(markup), contentType, parseURL(t, testPageURL))
+		product, err := ParsePage(t.Context(), []byte(markup), contentType, parseURL(t, testPageURL))
 		assertNoError(t, err)
 		assertNameAndPrice(t, product, "Púði", 0)
 	}
@@ -165,7 +172,7 @@ func TestParsePageRejectsAPageWithoutAProduct(t *testing.T) {
 		"not found":         "<title>Síða fannst ekki | shop.example</title>",
 		"title of an icon":  "<svg><title>Karfa</title></svg>",
 	} {
-		if product, err := ParsePage([]byte(markup), htmlContentType, parseURL(t, testPageURL)); !errors.Is(err, ErrNoProduct) {
+		if product, err := ParsePage(t.Context(), []byte(markup), htmlContentType, parseURL(t, testPageURL)); !errors.Is(err, ErrNoProduct) {
 			t.Errorf("%s gave %+v, %v; expected ErrNoProduct", name, product, err)
 		}
 	}
@@ -183,7 +190,7 @@ func FuzzParsePage(f *testing.F) {
 	f.Add(formatJSONLD(productGroupJSON))
 	pageURL := parseURL(f, "https://elko.is/p/1?variant=12&attribute_pa_staerd=stor")
 	f.Fuzz(func(t *testing.T, markup string) {
-		product, err := ParsePage([]byte(markup), htmlContentType, pageURL)
+		product, err := ParsePage(t.Context(), []byte(markup), htmlContentType, pageURL)
 		if err != nil {
 			return
 		}
