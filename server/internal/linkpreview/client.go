@@ -2,6 +2,7 @@ package linkpreview
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net"
 	"net/http"
@@ -21,7 +22,10 @@ const (
 	userAgent              = "Mozilla/5.0 (compatible; Oskastund/1.0; link preview)"
 )
 
-var unescapedQueryPattern = regexp.MustCompile(`[^!-~]+`)
+var (
+	unescapedQueryPattern = regexp.MustCompile(`[^!-~]+`)
+	percentSignPattern    = regexp.MustCompile(`%(?:[[:xdigit:]]{2})?`)
+)
 
 // newGuardedTransport returns a transport that connects only to addresses that
 // pass checkAddress. The check runs on the resolved address of every connection,
@@ -48,16 +52,34 @@ func newGuardedTransport(allowedPrefixes []netip.Prefix) *http.Transport {
 	}
 }
 
+// parseRequestURL escapes what browsers accept in a URL and net/url does not: a "%" that
+// starts no escape, as in "/50%-off", and spaces and non-ASCII letters in the query.
+func parseRequestURL(address string) (*url.URL, error) {
+	parsed, err := url.Parse(percentSignPattern.ReplaceAllStringFunc(address, func(escape string) string {
+		if escape == "%" {
+			return "%25"
+		}
+		return escape
+	}))
+	if err != nil {
+		return nil, fmt.Errorf("parse URL: %w", removeURL(err))
+	}
+	parsed.RawQuery = unescapedQueryPattern.ReplaceAllStringFunc(parsed.RawQuery, url.PathEscape)
+	return parsed, nil
+}
+
 // sendRequest returns the response to a GET of address if its status is 200.
 // Cookies last for this request's redirects only: some shops set a locale cookie
 // and redirect until they receive it.
 func sendRequest(ctx context.Context, transport http.RoundTripper, address, accept string) (*http.Response, error) {
-	request, err := http.NewRequestWithContext(ctx, http.MethodGet, address, nil)
+	requestURL, err := parseRequestURL(address)
+	if err != nil {
+		return nil, err
+	}
+	request, err := http.NewRequestWithContext(ctx, http.MethodGet, requestURL.String(), nil)
 	if err != nil {
 		return nil, fmt.Errorf("create request: %w", err)
 	}
-	// net/url escapes spaces and non-ASCII letters in the path, but not in the query.
-	request.URL.RawQuery = unescapedQueryPattern.ReplaceAllStringFunc(request.URL.RawQuery, url.PathEscape)
 	request.Header.Set("User-Agent", userAgent)
 	request.Header.Set("Accept", accept)
 	request.Header.Set("Accept-Language", "is, en;q=0.8")
@@ -69,7 +91,7 @@ func sendRequest(ctx context.Context, transport http.RoundTripper, address, acce
 	client := http.Client{Transport: transport, Jar: jar, CheckRedirect: checkRedirectCount}
 	response, err := client.Do(request)
 	if err != nil {
-		return nil, err
+		return nil, removeURL(err)
 	}
 	if response.StatusCode != http.StatusOK {
 		response.Body.Close()
@@ -83,4 +105,12 @@ func checkRedirectCount(_ *http.Request, previousRequests []*http.Request) error
 		return fmt.Errorf("more than %d redirects", maxRedirects)
 	}
 	return nil
+}
+
+// removeURL returns the cause of a *url.Error, whose own message would put the URL in the log.
+func removeURL(err error) error {
+	if urlError, isURLError := errors.AsType[*url.Error](err); isURLError {
+		return urlError.Err
+	}
+	return err
 }

@@ -95,7 +95,7 @@ func (f *Fetcher) fetchPageAndImage(ctx context.Context, address string) (fetchR
 }
 
 func (f *Fetcher) fetchProduct(ctx context.Context, address string) (Product, error) {
-	submittedURL, err := url.Parse(address)
+	submittedURL, err := parseRequestURL(address)
 	if err != nil {
 		return Product{}, err
 	}

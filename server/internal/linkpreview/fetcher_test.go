@@ -156,6 +156,11 @@ func TestFetchPreviewTriesTheNextImage(t *testing.T) {
 	assertProductPreview(t, preview, err, true)
 }
 
+func TestFetchPreviewReadsAURLWithAnUnescapedPercentSign(t *testing.T) {
+	preview, err := fetchPreview(t, startShop(t, serveHTML(productMarkup), serveImage)+"/50%-afsl%C3%A1ttur")
+	assertProductPreview(t, preview, err, true)
+}
+
 func TestFetchPreviewEscapesTheQueryOfAnImageURL(t *testing.T) {
 	markup := formatOpenGraph("Vasi", "4990") + formatMeta("og:image", "/image?name=blár vasi")
 	preview, err := fetchPreview(t, startShop(t, serveHTML(markup), serveImage))

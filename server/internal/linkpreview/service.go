@@ -51,13 +51,22 @@ func (s *Service) GetPreview(ctx context.Context, rawURL string) (model.LinkPrev
 
 	result, err := s.fetcher.fetchPageAndImage(ctx, address)
 	if err != nil {
-		s.logger.InfoContext(ctx, "link preview page failed", "url", address, "error", err)
+		s.logger.InfoContext(ctx, "link preview page failed", "host", getHost(address), "error", err)
 		return model.LinkPreview{URL: address}, nil
 	}
 	if result.imageErr != nil {
-		s.logger.WarnContext(ctx, "link preview image failed", "url", address, "error", result.imageErr)
+		s.logger.WarnContext(ctx, "link preview image failed", "host", getHost(address), "error", result.imageErr)
 	} else if err := s.cache.SaveLinkPreview(ctx, result.preview, time.Now()); err != nil {
 		s.logger.ErrorContext(ctx, "link preview cache write failed", "error", err)
 	}
 	return result.preview, nil
+}
+
+// getHost returns the part of address that may be logged: its path and query can hold a member's tokens.
+func getHost(address string) string {
+	parsed, err := parseRequestURL(address)
+	if err != nil {
+		return ""
+	}
+	return parsed.Host
 }

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"log/slog"
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -111,5 +112,16 @@ func TestGetPreviewRejectsAnInvalidURL(t *testing.T) {
 	service, _ := createService(t)
 	if _, err := service.GetPreview(t.Context(), "javascript:alert(1)"); !errors.Is(err, ErrInvalidURL) {
 		t.Errorf("GetPreview returned %v, expected ErrInvalidURL", err)
+	}
+}
+
+func TestGetPreviewLogsNoPathOrQuery(t *testing.T) {
+	var output strings.Builder
+	service, _ := createService(t)
+	service.logger = slog.New(slog.NewTextHandler(&output, nil))
+	_, err := service.GetPreview(t.Context(), startShop(t, redirectTo("?token=secret"), serveImage)+"?token=secret")
+	assertNoError(t, err)
+	if log := output.String(); !strings.Contains(log, "127.0.0.1") || strings.Contains(log, "secret") || strings.Contains(log, "/p/") {
+		t.Errorf("log is %q, expected only the host of the URL", log)
 	}
 }
