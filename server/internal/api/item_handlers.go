@@ -15,7 +15,7 @@ func (s *Server) CreateItem(ctx context.Context, request openapi.CreateItemReque
 		return nil, err
 	}
 	item := model.Item{
-		ID:       body.ID,
+		ID:       model.NormalizeID(body.ID),
 		ListID:   request.ListID,
 		Name:     body.Name,
 		URL:      toPointer(body.URL),
@@ -69,7 +69,11 @@ func (s *Server) MoveItem(ctx context.Context, request openapi.MoveItemRequestOb
 	if !request.Body.AfterItemID.IsSpecified() {
 		return nil, model.NewFieldError("afterItemId", model.FieldRequired)
 	}
-	err := s.Store.MoveItem(ctx, request.ListID, request.ItemID, getUserID(ctx), toPointer(request.Body.AfterItemID))
+	afterItemID := toPointer(request.Body.AfterItemID)
+	if afterItemID != nil {
+		*afterItemID = model.NormalizeID(*afterItemID)
+	}
+	err := s.Store.MoveItem(ctx, request.ListID, request.ItemID, getUserID(ctx), afterItemID)
 	return openapi.MoveItem204Response{}, err
 }
 

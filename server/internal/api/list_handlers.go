@@ -33,7 +33,7 @@ func (s *Server) CreateList(ctx context.Context, request openapi.CreateListReque
 		return nil, err
 	}
 	list := model.GiftList{
-		ID:            cmp.Or(toText(body.ID), model.NewID()),
+		ID:            cmp.Or(model.NormalizeID(toText(body.ID)), model.NewID()),
 		OwnerID:       getUserID(ctx),
 		Title:         body.Title,
 		Greeting:      toPointer(body.Greeting),

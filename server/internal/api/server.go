@@ -61,7 +61,7 @@ func (s *Server) Routes(router chi.Router) {
 		ResponseErrorHandlerFunc: s.writeError,
 	})
 	openapi.HandlerWithOptions(handler, openapi.ChiServerOptions{
-		BaseRouter:       router,
+		BaseRouter:       router.With(normalizeIDParameters),
 		ErrorHandlerFunc: s.writeRequestError,
 		// The last middleware runs first.
 		Middlewares: []openapi.MiddlewareFunc{s.applyRoutePolicy, s.recoverPanic, s.compressJSON},
@@ -81,3 +81,16 @@ func (s *Server) ServeNotFound(w http.ResponseWriter, r *http.Request) {
 }
 
 func (s *Server) compressJSON(next http.Handler) http.Handler { return s.compress(next) }
+
+// normalizeIDParameters rewrites the path parameters listId, itemId, userId and inviteId.
+func normalizeIDParameters(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		parameters := chi.RouteContext(r.Context()).URLParams
+		for index, name := range parameters.Keys {
+			if strings.HasSuffix(name, "Id") {
+				parameters.Values[index] = model.NormalizeID(parameters.Values[index])
+			}
+		}
+		next.ServeHTTP(w, r)
+	})
+}

@@ -3,6 +3,7 @@ package model
 import (
 	"crypto/rand"
 	"math/big"
+	"strings"
 
 	"github.com/google/uuid"
 )
@@ -17,6 +18,9 @@ func NewID() string { return uuid.NewString() }
 
 // IsID reports whether value is a UUID in its 36-character form.
 func IsID(value string) bool { return len(value) == 36 && uuid.Validate(value) == nil }
+
+// NormalizeID returns the stored form of a UUID, which is case-insensitive on input.
+func NormalizeID(value string) string { return strings.ToLower(value) }
 
 // NewSlug returns the random part of a list's share URL.
 func NewSlug() string { return generateRandomString(slugAlphabet, slugLength) }

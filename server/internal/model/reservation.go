@@ -16,9 +16,10 @@ type Reservation struct {
 	CancelledAt    *time.Time `db:"cancelled_at"`
 }
 
-// Normalize cleans the fields that a guest types in place and returns their validation error, if any.
+// Normalize cleans the fields that a guest sends in place and returns their validation error, if any.
 func (r *Reservation) Normalize() error {
 	problems := FieldErrors{}
+	r.ItemID = NormalizeID(r.ItemID)
 	r.GuestName = NormalizeLine(r.GuestName)
 	r.Message = problems.normalizeOptionalText("message", r.Message, NormalizeText, MaxMessageLength)
 	problems.CheckLength("guestName", r.GuestName, 1, MaxGuestNameLength)
