@@ -1,6 +1,7 @@
 package api
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"io"
@@ -14,11 +15,11 @@ import (
 
 // UploadImage stores the JPEG in the part named "file".
 func (s *Server) UploadImage(ctx context.Context, request openapi.UploadImageRequestObject) (openapi.UploadImageResponseObject, error) {
-	file, err := findFilePart(request.Body)
+	content, err := readFilePart(request.Body)
 	if err != nil {
 		return nil, err
 	}
-	imageKey, err := s.Media.SaveUpload(ctx, file)
+	imageKey, err := s.Media.SaveUpload(ctx, bytes.NewReader(content))
 	return openapi.UploadImage201JSONResponse{ImageKey: imageKey}, err
 }
 
@@ -35,7 +36,7 @@ func (s *Server) GetImage(_ context.Context, request openapi.GetImageRequestObje
 	return imageResponse{file: file}, err
 }
 
-func findFilePart(reader *multipart.Reader) (*multipart.Part, error) {
+func readFilePart(reader *multipart.Reader) ([]byte, error) {
 	for {
 		part, err := reader.NextPart()
 		if errors.Is(err, io.EOF) {
@@ -44,9 +45,14 @@ func findFilePart(reader *multipart.Reader) (*multipart.Part, error) {
 		if err != nil {
 			return nil, wrapDecodeError(err)
 		}
-		if part.FormName() == "file" {
-			return part, nil
+		if part.FormName() != "file" {
+			continue
 		}
+		content, err := io.ReadAll(part)
+		if err != nil {
+			return nil, wrapDecodeError(err)
+		}
+		return content, nil
 	}
 }
 

@@ -32,6 +32,12 @@ func TestUploadRequiresTheFilePart(t *testing.T) {
 	startServer(t).createMember().sendRequest("POST", "/media", encodeUpload("photo", encodeJPEG())).expectFieldError("file", model.FieldRequired)
 }
 
+func TestUploadRejectsABodyWithoutItsClosingBoundary(t *testing.T) {
+	upload := encodeUpload("file", encodeJPEG())
+	upload.content = upload.content[:len(upload.content)-100]
+	startServer(t).createMember().sendRequest("POST", "/media", upload).expectError(400, model.CodeInvalidRequest)
+}
+
 func TestPreviewLinkReturnsTheProduct(t *testing.T) {
 	shop := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, _ *http.Request) {
 		fmt.Fprint(w, `<html><head><meta property="og:title" content="Teapot"><meta property="og:site_name" content="Shop">
