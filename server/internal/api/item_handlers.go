@@ -28,6 +28,7 @@ func (s *Server) CreateItem(ctx context.Context, request openapi.CreateItemReque
 		Source:   model.ItemSource(body.Source),
 		IdeaID:   toPointer(body.IdeaID),
 	}
+	item.IsPriceEstimated = item.Source == model.SourceIdea
 	assignIfPresent(&item.IsPriceEstimated, body.IsPriceEstimated)
 	assignIfPresent(&item.Favourite, body.Favourite)
 	item, err = s.Store.CreateItem(ctx, getUserID(ctx), item)

@@ -93,6 +93,12 @@ func TestUpdateItemClearsNullFieldsAndKeepsAbsentOnes(t *testing.T) {
 	owner.sendRequest("PATCH", buildItemPath(item), object{"note": nil}).expectFields(object{"note": nil, "shop": "Shop", "favourite": true})
 }
 
+func TestPriceOfAnIdeaIsEstimatedByDefault(t *testing.T) {
+	owner, list := startServer(t).createOwnerWithList()
+	body := object{"id": model.NewID(), "name": "Tent", "quantity": 1, "source": "idea", "priceIsk": 4990}
+	owner.sendRequest("POST", "/lists/"+list.ID+"/items", body).expectFields(object{"isPriceEstimated": true})
+}
+
 func TestOnlyANewPriceClearsTheEstimate(t *testing.T) {
 	owner, list := startServer(t).createOwnerWithList()
 	item := owner.createItem(list, model.Item{PriceISK: new(4990), IsPriceEstimated: true})
