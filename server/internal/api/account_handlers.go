@@ -35,13 +35,6 @@ func (s *Server) DeleteAccount(ctx context.Context, _ openapi.DeleteAccountReque
 	return openapi.DeleteAccount204Response{}, nil
 }
 
-// ExportAccount returns the caller's account and lists.
-func (s *Server) ExportAccount(ctx context.Context, _ openapi.ExportAccountRequestObject) (openapi.ExportAccountResponseObject, error) {
-	user := getSession(ctx).user
-	lists, err := s.Store.FindMemberListDetails(ctx, user.ID)
-	return openapi.ExportAccount200JSONResponse{User: toUserResponse(user), Lists: mapSlice(lists, s.toListDetailResponse)}, err
-}
-
 func (s *Server) deleteUnreferencedImages(ctx context.Context, imageKeys []string) error {
 	unreferencedKeys, err := s.Store.FilterUnreferencedImageKeys(ctx, imageKeys)
 	for _, imageKey := range unreferencedKeys {

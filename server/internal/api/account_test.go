@@ -1,6 +1,7 @@
 package api
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 
@@ -22,8 +23,28 @@ func TestUpdateAccountRejectsALongName(t *testing.T) {
 
 func TestExportHoldsEveryListWithItsItems(t *testing.T) {
 	scenario := createScenario(startServer(t))
-	export := decodeBody[openapi.AccountExport](scenario.coManager.sendRequest("GET", "/me/export", nil))
-	assertEqual(t, export.Lists, []openapi.GiftListDetail{scenario.coManager.getList(scenario.list.ID)})
+	member := scenario.coManager
+	storetest.CreateList(t, scenario.Store, model.GiftList{OwnerID: member.user.ID})
+	lists := decodeBody[openapi.GiftListCollection](member.sendRequest("GET", "/lists", nil)).Lists
+	export := decodeBody[openapi.AccountExport](member.sendRequest("GET", "/me/export", nil))
+	assertEqual(t, export.Lists, []openapi.GiftListDetail{member.getList(lists[0].ID), member.getList(lists[1].ID)})
+}
+
+func TestExportOfANewAccountHasNoLists(t *testing.T) {
+	member := startServer(t).createMember()
+	member.sendRequest("GET", "/me/export", nil).expectFields(object{"user": toUserResponse(member.user), "lists": []object{}})
+}
+
+func TestExportClosesTheConnectionWhenAListIsUnreadable(t *testing.T) {
+	server := startServerOn(t, storetest.CreateDatabase(t))
+	owner, _ := server.createOwnerWithList()
+	server.db.MustExec(`ALTER TABLE items DROP COLUMN note`)
+	request := must(http.NewRequest("GET", server.url+"/me/export", nil))
+	request.Header = owner.header
+	if result, err := http.DefaultClient.Do(request); err == nil {
+		result.Body.Close()
+		t.Errorf("got status %d, expected a closed connection", result.StatusCode)
+	}
 }
 
 func TestDeleteAccountDeletesOwnedListsWithTheirReservations(t *testing.T) {

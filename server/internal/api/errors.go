@@ -9,7 +9,6 @@ import (
 	"runtime/debug"
 
 	"oskastund/server/internal/api/openapi"
-	"oskastund/server/internal/linkpreview"
 	"oskastund/server/internal/media"
 	"oskastund/server/internal/model"
 	"oskastund/server/internal/ratelimit"
@@ -89,8 +88,6 @@ func toClientError(r *http.Request, err error) *model.Error {
 		return model.NewError(model.CodeInvalidImage, "%v", err)
 	case errors.Is(err, media.ErrNotFound):
 		return model.ErrNotFound
-	case errors.Is(err, linkpreview.ErrInvalidURL):
-		return &model.Error{Code: model.CodeValidationFailed, Message: err.Error(), Fields: model.FieldErrors{"url": model.FieldInvalid}}
 	case store.IsUnavailable(err), isFileError, r.Context().Err() != nil:
 		return model.NewError(model.CodeUnavailable, "the request timed out, or the database or media directory is unavailable; retry later")
 	}
@@ -115,7 +112,11 @@ func toErrorBody(clientError *model.Error) openapi.ErrorBody {
 func (s *Server) recoverPanic(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		defer func() {
-			if cause := recover(); cause != nil {
+			switch cause := recover(); cause {
+			case nil:
+			case http.ErrAbortHandler:
+				panic(cause)
+			default:
 				s.writeError(w, r, fmt.Errorf("panic: %v\n%s", cause, debug.Stack()))
 			}
 		}()

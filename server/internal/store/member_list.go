@@ -22,7 +22,9 @@ const selectMemberLists = `
 
 // FindMemberLists returns every list of which userID is a member, newest first.
 func (s *Store) FindMemberLists(ctx context.Context, userID string) ([]model.MemberList, error) {
-	return findMemberLists(ctx, s.db, userID)
+	var lists []model.MemberList
+	err := s.db.SelectContext(ctx, &lists, selectMemberLists+` ORDER BY lists.created_at DESC, lists.id`, userID)
+	return lists, wrapError("find lists of user", err)
 }
 
 // FindMemberList returns model.ErrListNotFound when listID is unknown or userID is not a member.
@@ -37,38 +39,6 @@ func (s *Store) FindMemberListDetail(ctx context.Context, listID, userID string)
 		return err
 	})
 	return detail, err
-}
-
-// FindMemberListDetails is FindMemberLists with the items.
-func (s *Store) FindMemberListDetails(ctx context.Context, userID string) (details []model.MemberListDetail, err error) {
-	err = s.readSnapshot(ctx, func(tx *sqlx.Tx) error {
-		lists, err := findMemberLists(ctx, tx, userID)
-		if err != nil {
-			return err
-		}
-		const query = `
-			SELECT ` + itemColumns + ` FROM list_members JOIN items ON items.list_id = list_members.list_id
-			WHERE list_members.user_id = ? AND items.deleted_at IS NULL ORDER BY items.sort_index`
-		var items []model.Item
-		if err := tx.SelectContext(ctx, &items, query, userID); err != nil {
-			return wrapError("find items of user", err)
-		}
-		itemsByListID := map[string][]model.Item{}
-		for _, item := range items {
-			itemsByListID[item.ListID] = append(itemsByListID[item.ListID], item)
-		}
-		for _, list := range lists {
-			details = append(details, model.MemberListDetail{MemberList: list, Items: itemsByListID[list.ID]})
-		}
-		return nil
-	})
-	return details, err
-}
-
-func findMemberLists(ctx context.Context, db sqlx.QueryerContext, userID string) ([]model.MemberList, error) {
-	var lists []model.MemberList
-	err := sqlx.SelectContext(ctx, db, &lists, selectMemberLists+` ORDER BY lists.created_at DESC, lists.id`, userID)
-	return lists, wrapError("find lists of user", err)
 }
 
 func findMemberList(ctx context.Context, db sqlx.QueryerContext, listID, userID string) (model.MemberList, error) {
