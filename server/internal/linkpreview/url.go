@@ -29,7 +29,7 @@ var (
 // and without tracking parameters. The rest keeps its order and encoding,
 // because a shop may select a variant by any parameter or by the fragment.
 func NormalizeURL(input string) (string, error) {
-	address := extractURL(strings.TrimFunc(input, isInvisible))
+	address := extractURL(model.TrimInvisible(input))
 	address, err := model.ParseURL(removeTrackingParameters(address))
 	if err != nil {
 		return "", fmt.Errorf("%w: %w", ErrInvalidURL, err)
@@ -75,8 +75,4 @@ func isTrackingParameter(parameter string) bool {
 
 func isHTTPScheme(scheme string) bool {
 	return strings.EqualFold(scheme, "http") || strings.EqualFold(scheme, "https")
-}
-
-func isInvisible(character rune) bool {
-	return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character)
 }

@@ -23,7 +23,7 @@ var (
 
 // ParseEmail returns the trimmed, lower-case address, or a validation error for the field "email".
 func ParseEmail(input string) (string, error) {
-	email := norm.NFC.String(strings.ToLower(strings.TrimSpace(input)))
+	email := norm.NFC.String(strings.ToLower(TrimInvisible(input)))
 	problems := FieldErrors{}
 	address, err := mail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
@@ -49,7 +49,7 @@ func ParseURL(input string) (string, error) {
 }
 
 func parseWebURL(input string) (address string, isValid bool) {
-	address = strings.TrimSpace(input)
+	address = TrimInvisible(input)
 	if address == "" {
 		return "", false
 	}
@@ -69,7 +69,7 @@ func parseWebURL(input string) (address string, isValid bool) {
 
 // ParseBankAccount returns an Icelandic account number padded to 4-2-6 digits.
 func ParseBankAccount(input string) (account string, isValid bool) {
-	groups := bankAccountPattern.FindStringSubmatch(strings.TrimSpace(input))
+	groups := bankAccountPattern.FindStringSubmatch(TrimInvisible(input))
 	if groups == nil {
 		return "", false
 	}
@@ -119,9 +119,16 @@ func ValidatePassword(password string) error {
 	return problems.Err()
 }
 
+// TrimInvisible trims white space, and the zero-width and direction marks that come with copied text.
+func TrimInvisible(input string) string { return strings.TrimFunc(input, isInvisible) }
+
+func isInvisible(character rune) bool {
+	return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character)
+}
+
 func removeSeparators(input string) string {
 	return strings.Map(func(character rune) rune {
-		if unicode.IsSpace(character) || unicode.Is(unicode.Dash, character) {
+		if isInvisible(character) || unicode.Is(unicode.Dash, character) {
 			return -1
 		}
 		return character

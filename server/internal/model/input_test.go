@@ -27,21 +27,24 @@ func toValidityResult(parse func(string) (string, error)) func(string) (string, 
 
 func TestParseEmail(t *testing.T) {
 	assertParsed(t, toValidityResult(ParseEmail), map[string]string{
-		"  Anna.Jons@Example.COM ":               "anna.jons@example.com",
-		"JÓN@example.is":                         "jón@example.is",
-		"anna+list@example.com":                  "anna+list@example.com",
-		"":                                       "",
-		"anna":                                   "",
-		"anna@example":                           "",
-		"Anna <anna@example.com>":                "",
-		"anna@example.com, jon@example.com":      "",
-		"anna@example.com\r\nBcc: x@example.com": "",
+		"  Anna.Jons@Example.COM ":                "anna.jons@example.com",
+		"\u200banna@example.com\u202c":            "anna@example.com",
+		"JÓN@example.is":                          "jón@example.is",
+		"anna+list@example.com":                   "anna+list@example.com",
+		"":                                        "",
+		"anna":                                    "",
+		"anna@example":                            "",
+		"Anna <anna@example.com>":                 "",
+		"anna@example.com, jon@example.com":       "",
+		"anna@example.com\r\nBcc: x@example.com":  "",
 		strings.Repeat("a", 250) + "@example.com": "",
 	})
 }
 
 func TestParseSignInCode(t *testing.T) {
-	assertParsed(t, ParseSignInCode, map[string]string{"123 456": "123456", " 012-345\n": "012345", "12345": "", "12345a": ""})
+	assertParsed(t, ParseSignInCode, map[string]string{
+		"123 456": "123456", " 012-345\n": "012345", "\u202a123456\u202c": "123456", "12345": "", "12345a": "",
+	})
 }
 
 func TestParseURL(t *testing.T) {
