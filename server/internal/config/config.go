@@ -2,6 +2,7 @@
 package config
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -9,7 +10,6 @@ import (
 	"net/netip"
 	"net/url"
 	"reflect"
-	"slices"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -27,6 +27,8 @@ const (
 	TLSModeNone     TLSMode = "none"
 )
 
+var defaultPortByTLSMode = map[TLSMode]int{TLSModeStartTLS: 587, TLSModeImplicit: 465, TLSModeNone: 25}
+
 // Storage holds the settings that every subcommand reads.
 type Storage struct {
 	DatabaseURL           string         `env:"DATABASE_URL,required,notEmpty"`
@@ -36,12 +38,12 @@ type Storage struct {
 
 // SMTP holds the settings of outgoing mail.
 type SMTP struct {
-	Host     string  `env:"SMTP_HOST,required,notEmpty"`
-	Port     int     `env:"SMTP_PORT" envDefault:"587"`
+	Host     string  `env:"SMTP_HOST" envDefault:"localhost"`
+	Port     int     `env:"SMTP_PORT"`
 	Username string  `env:"SMTP_USERNAME"`
 	Password string  `env:"SMTP_PASSWORD"`
 	TLS      TLSMode `env:"SMTP_TLS" envDefault:"starttls"`
-	From     string  `env:"MAIL_FROM,required,notEmpty"`
+	From     string  `env:"MAIL_FROM"`
 }
 
 // AppLinks holds what iOS and Android need to open invite links in the app.
@@ -70,6 +72,10 @@ func Load(environment []string) (Config, error) {
 		return Config{}, err
 	}
 	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
+	settings.SMTP.Port = cmp.Or(settings.SMTP.Port, defaultPortByTLSMode[settings.SMTP.TLS])
+	if publicURL, err := url.Parse(settings.PublicURL); err == nil {
+		settings.SMTP.From = cmp.Or(settings.SMTP.From, "Óskastund <no-reply@"+publicURL.Hostname()+">")
+	}
 	return settings, settings.validate()
 }
 
@@ -115,7 +121,7 @@ func (c Config) validate() error {
 	if !isHTTPOrigin(c.PublicURL) {
 		problems = append(problems, fmt.Errorf("PUBLIC_URL is %q, expected an origin such as https://gifts.example", c.PublicURL))
 	}
-	if !slices.Contains([]TLSMode{TLSModeStartTLS, TLSModeImplicit, TLSModeNone}, c.SMTP.TLS) {
+	if _, isKnown := defaultPortByTLSMode[c.SMTP.TLS]; !isKnown {
 		problems = append(problems, fmt.Errorf("SMTP_TLS is %q, expected starttls, tls or none", c.SMTP.TLS))
 	}
 	if _, err := mail.ParseAddress(c.SMTP.From); err != nil {

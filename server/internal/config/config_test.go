@@ -1,6 +1,7 @@
 package config
 
 import (
+	"reflect"
 	"strings"
 	"testing"
 )
@@ -10,8 +11,6 @@ func loadWith(variables ...string) (Config, error) {
 		"DATABASE_URL=mysql://app@db.example/gifts",
 		"PUBLIC_URL=https://gifts.example/",
 		"SESSION_SECRET=" + strings.Repeat("s", 32),
-		"SMTP_HOST=smtp.example",
-		"MAIL_FROM=Óskastund <mail@gifts.example>",
 	}, variables...))
 }
 
@@ -20,6 +19,29 @@ func TestLoadHasSafeDefaults(t *testing.T) {
 	if err != nil || settings.SMTP.TLS != TLSModeStartTLS || settings.ListenAddress != "127.0.0.1:8080" ||
 		len(settings.TrustedProxyCIDRs) != 0 || len(settings.LinkFetchAllowedCIDRs) != 0 {
 		t.Fatalf("got %+v, %v", settings, err)
+	}
+}
+
+func TestLoadDefaultsTheSenderToThePublicHost(t *testing.T) {
+	settings, err := loadWith("PUBLIC_URL=http://127.0.0.1:8080")
+	if err != nil || settings.SMTP.From != "Óskastund <no-reply@127.0.0.1>" {
+		t.Fatalf("got %q, %v", settings.SMTP.From, err)
+	}
+}
+
+func TestLoadDefaultsTheSMTPPortByTLSMode(t *testing.T) {
+	for mode, expected := range map[string]int{"starttls": 587, "tls": 465, "none": 25} {
+		if settings, err := loadWith("SMTP_TLS=" + mode); settings.SMTP.Port != expected {
+			t.Errorf("%s: got %d, %v; expected %d", mode, settings.SMTP.Port, err, expected)
+		}
+	}
+}
+
+func TestLoadTreatsAnEmptyVariableAsAbsent(t *testing.T) {
+	expected, _ := loadWith()
+	settings, err := loadWith("SMTP_HOST=", "SMTP_PORT=", "SMTP_TLS=", "MAIL_FROM=", "LISTEN_ADDRESS=", "MEDIA_DIRECTORY=", "TRUSTED_PROXY_CIDRS=")
+	if err != nil || !reflect.DeepEqual(settings, expected) {
+		t.Fatalf("got %+v, %v; expected %+v", settings, err, expected)
 	}
 }
 

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 
@@ -38,7 +39,7 @@ func NewSender(settings config.SMTP) (*Sender, error) {
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
 	}
 	if settings.Username != "" {
-		options = append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+		options = append(options, gomail.WithSMTPAuth(selectAuthType(settings)),
 			gomail.WithUsername(settings.Username), gomail.WithPassword(settings.Password))
 	}
 	client, err := gomail.NewClient(settings.Host, options...)
@@ -46,6 +47,14 @@ func NewSender(settings config.SMTP) (*Sender, error) {
 		return nil, fmt.Errorf("configure SMTP client for %s:%d: %w", settings.Host, settings.Port, err)
 	}
 	return &Sender{client: client, from: settings.From}, nil
+}
+
+// selectAuthType allows PLAIN for an unencrypted relay on this host, which automatic discovery refuses.
+func selectAuthType(settings config.SMTP) gomail.SMTPAuthType {
+	if settings.TLS == config.TLSModeNone && slices.Contains([]string{"localhost", "127.0.0.1", "::1"}, settings.Host) {
+		return gomail.SMTPAuthPlain
+	}
+	return gomail.SMTPAuthAutoDiscover
 }
 
 // SendSignInCode returns once the SMTP server has accepted the mail.

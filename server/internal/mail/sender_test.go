@@ -129,3 +129,13 @@ func TestSendErrorOmitsTheRecipient(t *testing.T) {
 		t.Fatalf("got %v, expected ErrNotSent without the address", err)
 	}
 }
+
+func TestSendLogsInToAnUnencryptedLocalRelay(t *testing.T) {
+	for password, expected := range map[string]error{mailtest.Password: nil, "incorrect": ErrNotSent} {
+		settings := mailtest.StartInbox(t).Settings
+		settings.Username, settings.Password = "oskastund", password
+		if err := createSender(t, settings).SendSignInCode(t.Context(), recipient, model.LocaleEnglish, "123456"); !errors.Is(err, expected) {
+			t.Errorf("password %q: got %v, expected %v", password, err, expected)
+		}
+	}
+}

@@ -9,6 +9,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	gomail "github.com/wneessen/go-mail"
 
@@ -17,6 +18,9 @@ import (
 
 // RejectedDomain is the domain whose recipients the server rejects.
 const RejectedDomain = "rejected.example"
+
+// Password is accepted with any username. The server also accepts mail without a login.
+const Password = "relay-password"
 
 // Message is a received mail. Only Raw is still encoded.
 type Message struct {
@@ -43,6 +47,7 @@ func StartInbox(t testing.TB) *Inbox {
 	}
 	inbox := &Inbox{listener: listener, Settings: NewSettings(listener)}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{inbox: inbox}, nil }))
+	server.AllowInsecureAuth = true
 	go server.Serve(listener) //nolint:errcheck // It returns an error when Stop closes the listener.
 	t.Cleanup(inbox.Stop)
 	return inbox
@@ -87,6 +92,17 @@ type session struct {
 func (s *session) Mail(string, *smtp.MailOptions) error { return nil }
 func (s *session) Reset()                               {}
 func (s *session) Logout() error                        { return nil }
+
+func (s *session) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *session) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, _, password string) error {
+		if password != Password {
+			return smtp.ErrAuthFailed
+		}
+		return nil
+	}), nil
+}
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if strings.HasSuffix(recipient, "@"+RejectedDomain) {
