@@ -78,6 +78,10 @@ func selectPagePrice(page *document, currency string, jsonLD, microdata schemaPr
 	regularPrice := cmp.Or(readOpenGraphPrice(page, "product:price", currency), readOpenGraphPrice(page, "og:price", currency))
 	salePrice := readOpenGraphPrice(page, "product:sale_price", currency)
 	priceISK := cmp.Or(jsonLD.priceISK, regularPrice, salePrice, microdata.priceISK)
+	// A template that reads "129.990" as a decimal number writes 129.99 into its JSON-LD.
+	if priceISK > 0 && priceISK == (regularPrice+500)/1000 {
+		priceISK = regularPrice
+	}
 	if priceISK == regularPrice {
 		priceISK = selectLowerPrice(priceISK, salePrice)
 	}
@@ -96,11 +100,16 @@ func readOpenGraphPrice(page *document, property, defaultCurrency string) int {
 // that the page states elsewhere, or ISK on an Icelandic page that states none.
 func getDefaultCurrency(page *document, schemaCurrency string) string {
 	currency := normalizeCurrency(cmp.Or(page.meta["product:price:currency"], page.meta["og:price:currency"], schemaCurrency))
-	isIcelandic := strings.HasSuffix(getShopHost(page.url), ".is") || page.language == "is" || page.language == "is-is"
-	if currency == "" && isIcelandic {
+	if currency == "" && isIcelandicPage(page) {
 		return "ISK"
 	}
 	return currency
+}
+
+func isIcelandicPage(page *document) bool {
+	hasIcelandicHost := func(address *url.URL) bool { return address != nil && strings.HasSuffix(getShopHost(address), ".is") }
+	return hasIcelandicHost(page.url) || hasIcelandicHost(page.resolveURL(page.canonicalURL)) ||
+		page.language == "is" || page.language == "is-is" || strings.EqualFold(page.meta["og:locale"], "is_IS")
 }
 
 func resolveImageURLs(page *document, references ...string) []string {

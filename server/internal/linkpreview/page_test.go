@@ -110,6 +110,20 @@ func TestParsePageAssumesISKOnlyOnAnIcelandicPage(t *testing.T) {
 	}
 }
 
+func TestParsePageRecognisesAnIcelandicPageByItsCanonicalURLOrLocale(t *testing.T) {
+	for _, markup := range []string{`<link rel="canonical" href="https://example.is/p/1">`, formatMeta("og:locale", "is_IS")} {
+		product := parseMarkup(t, testPageURL, markup+"<title>Vasi</title>"+formatMeta("og:price:amount", "349 kr."))
+		assertNameAndPrice(t, product, "Vasi", 349)
+	}
+}
+
+func TestParsePagePrefersOpenGraphToAJSONLDPriceInThousands(t *testing.T) {
+	for amount, expected := range map[string]int{"129.99": 129990, "12.0": 12000} {
+		jsonLD := formatJSONLD(`{"@type": "Product", "name": "Sófi", "offers": {"price": ` + amount + `, "priceCurrency": "ISK"}}`)
+		assertNameAndPrice(t, parseMarkup(t, testPageURL, jsonLD+formatOpenGraph("Sófi", fmt.Sprint(expected))), "Sófi", expected)
+	}
+}
+
 func TestParsePageRemovesTheShopFromTheTitle(t *testing.T) {
 	for title, expected := range map[string]string{
 		"Vasi | Líf og list":                     "Vasi",
@@ -170,6 +184,7 @@ func TestParsePageRejectsAPageWithoutAProduct(t *testing.T) {
 		"challenge title":   "<title>Just a moment...</title>",
 		"challenge element": `<title>Chwileczkę</title><form id="challenge-form"></form>`,
 		"not found":         "<title>Síða fannst ekki | shop.example</title>",
+		"generic title":     "<title>Vefverslun</title>",
 		"title of an icon":  "<svg><title>Karfa</title></svg>",
 	} {
 		if product, err := ParsePage(t.Context(), []byte(markup), htmlContentType, parseURL(t, testPageURL)); !errors.Is(err, ErrNoProduct) {

@@ -14,9 +14,9 @@ import (
 const minFractionalPriceISK = 100
 
 var (
-	// A price is one number with at most a króna sign around it. Ranges and
-	// other currencies' signs do not match.
-	pricePattern = regexp.MustCompile(`^(?i)(?:verð:? ?)?(?:(?:isk|kr)\.? ?)?(\d(?:[\d., ]*\d)?)(?:[.,][-–])? ?(?:kr\.?|krónur)? ?(?:isk)?$`)
+	// A price is one number with at most a króna sign around it, and "per piece" or
+	// "with VAT" after it. Ranges and other currencies' signs do not match.
+	pricePattern = regexp.MustCompile(`^(?i)(?:verð:? ?)?(?:(?:isk|kr)\.? ?)?(\d(?:[\d., ]*\d)?)(?:[.,][-–])? ?(?:kr\.?|krónur)? ?(?:isk)?(?: ?/ ?stk\.?)?(?: (?:m[/.] ?|með )vsk\.?)?$`)
 	// Digits in groups of three, then decimals. Some themes write 24.990.00.
 	groupedAmountPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^([1-9]\d{0,2}(?:\.\d{3})+)(?:[.,](\d{1,2}))?$`),

@@ -16,6 +16,7 @@ var (
 	// Folded titles of pages that show no product.
 	genericTitles = []string{
 		"home", "home page", "forsida", "heim", "vorur", "vara", "products", "product", "loading",
+		"verslun", "vefverslun", "netverslun",
 		"404", "404 not found", "not found", "page not found", "error", "villa", "sida fannst ekki",
 		"sidan fannst ekki", "vara fannst ekki", "varan fannst ekki", "login", "innskraning", "undefined",
 	}
