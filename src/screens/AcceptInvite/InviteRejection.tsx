@@ -1,19 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import type { IllustrationName } from '../../components/Illustration';
 import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
-import { useDevice } from '../../libs/hooks/useDevice';
+import { useAppServices } from '../../libs/hooks/useAppServices';
 import { useSession } from '../../libs/hooks/useSession';
 import { useSignOut } from '../../libs/hooks/useSignOut';
-import { incomingUrlsAtom } from '../../state/session.atoms';
 
 const ILLUSTRATIONS = {
   invite_expired: 'hourglass',
-  invite_revoked: 'envelope',
+  invite_revoked: 'warning',
   invite_already_accepted: 'partyPopper',
   invite_wrong_account: 'locked',
   invite_not_found: 'magnifier',
@@ -44,8 +42,7 @@ export default function InviteRejection({
   const navigation = useNavigation();
   const email = useSession().user?.email;
   const requestSignOut = useSignOut();
-  const { apiUrl } = useDevice();
-  const setIncomingUrls = useSetAtom(incomingUrlsAtom);
+  const { incomingLinks } = useAppServices();
   const title = t(`acceptInvite.rejections.${code}.title`);
   const canSwitchAccount = code === 'invite_wrong_account';
   const canRetry = code === 'member_limit';
@@ -54,7 +51,7 @@ export default function InviteRejection({
   async function switchAccount(): Promise<void> {
     if (await requestSignOut()) {
       // The navigator opens a waiting link after the next sign-in.
-      setIncomingUrls(urls => [...urls, `${apiUrl}/invites/${token}`]);
+      incomingLinks.keepInvite(token);
     }
   }
 

@@ -42,6 +42,11 @@ export default function DeleteAccountSheet({
       onClosed={resetSheet}
       footer={
         <>
+          <SwitchRow
+            label={t('account.deleteAcknowledgement')}
+            value={isAcknowledged}
+            onChange={setIsAcknowledged}
+          />
           <ErrorNotice error={deletion.error} />
           <Button
             variant="danger"
@@ -64,11 +69,6 @@ export default function DeleteAccountSheet({
           { icon: 'qr-code-outline', text: t('account.deleteLinks') },
           { icon: 'people-outline', text: t('account.deleteMemberships') },
         ]}
-      />
-      <SwitchRow
-        label={t('account.deleteAcknowledgement')}
-        value={isAcknowledged}
-        onChange={setIsAcknowledged}
       />
     </BottomSheet>
   );

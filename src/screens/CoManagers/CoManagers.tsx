@@ -1,20 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import ErrorState from '../../components/ErrorState';
 import Field from '../../components/Field';
-import Illustration from '../../components/Illustration';
 import ListUnavailable from '../../components/ListUnavailable';
 import Notice from '../../components/Notice';
 import PullToRefresh from '../../components/PullToRefresh';
 import Screen from '../../components/Screen';
 import Skeleton, { SkeletonBlock } from '../../components/Skeleton';
 import { useList } from '../../libs/hooks/useList';
-import { GUTTER } from '../../libs/layout';
 import type { ScreenProps } from '../../types/navigation';
+import Introduction from './Introduction';
 import InviteRow from './InviteRow';
 import InviteSheet from './InviteSheet';
 import LeaveListRow from './LeaveListRow';
@@ -43,14 +41,11 @@ export default function CoManagers({
         {error ? (
           <ErrorState error={error} onRetry={reload} />
         ) : (
-          <>
-            <Introduction />
-            <Skeleton style={styles.skeleton}>
-              <SkeletonBlock style={styles.skeletonLabel} />
-              <SkeletonBlock style={styles.skeletonRow} />
-              <SkeletonBlock style={styles.skeletonRow} />
-            </Skeleton>
-          </>
+          <Skeleton style={styles.skeleton}>
+            <SkeletonBlock style={styles.skeletonIntroduction} />
+            <SkeletonBlock style={styles.skeletonRow} />
+            <SkeletonBlock style={styles.skeletonRow} />
+          </Skeleton>
         )}
       </Screen>
     );
@@ -66,12 +61,7 @@ export default function CoManagers({
         <PullToRefresh refreshing={isRefreshing} onRefresh={pullToRefresh} />
       }
       footer={
-        isFull ? (
-          <Notice
-            tone="neutral"
-            message={t('coManagers.full', { max: MAX_CO_MANAGERS })}
-          />
-        ) : (
+        !isFull && (
           <Button
             icon="person-add-outline"
             label={t('coManagers.invite')}
@@ -81,7 +71,14 @@ export default function CoManagers({
       }
     >
       <ErrorNotice error={error} />
-      <Introduction />
+      {isFull ? (
+        <Notice
+          tone="neutral"
+          message={t('coManagers.full', { max: MAX_CO_MANAGERS })}
+        />
+      ) : (
+        <Introduction isCompact={coManagerCount + invites.length > 0} />
+      )}
       <Field
         label={t('coManagers.members')}
         hint={t('coManagers.usage', {
@@ -116,29 +113,8 @@ export default function CoManagers({
   );
 }
 
-function Introduction(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.introduction}>
-      <Illustration name="handshake" size={72} />
-      <AppText role="heading" variant="section" isCentered>
-        {t('coManagers.introductionTitle')}
-      </AppText>
-      <AppText variant="detail" color="mutedText" isCentered>
-        {t('coManagers.introductionMessage')}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  introduction: {
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: GUTTER,
-    paddingBottom: 8,
-  },
   skeleton: { gap: 6 },
-  skeletonLabel: { width: 96, height: 18 },
+  skeletonIntroduction: { height: 64, marginBottom: 34 },
   skeletonRow: { height: PERSON_ROW_HEIGHT },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
 import IconBadge from '../../components/IconBadge';
 import IconButton from '../../components/IconButton';
 import OptionSheet from '../../components/OptionSheet';
@@ -46,7 +47,7 @@ export default function InviteRow({
       <PersonRow
         badge={<IconBadge icon="mail-outline" />}
         title={email}
-        details={[t('coManagers.validUntil', { date: expiryDate })]}
+        status={t('coManagers.validUntil', { date: expiryDate })}
         isLoading={change.isRunning}
         action={
           <IconButton
@@ -60,7 +61,7 @@ export default function InviteRow({
       />
       <OptionSheet
         isVisible={isMenuVisible}
-        title={email}
+        title={t('acceptInvite.title')}
         options={[
           {
             value: resendInvite,
@@ -76,7 +77,11 @@ export default function InviteRow({
         ]}
         onSelect={change.run}
         onClose={() => setIsMenuVisible(false)}
-      />
+      >
+        <AppText variant="detail" color="mutedText">
+          {email}
+        </AppText>
+      </OptionSheet>
     </>
   );
 }

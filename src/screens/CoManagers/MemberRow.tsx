@@ -56,7 +56,8 @@ export default function MemberRow({
     <PersonRow
       badge={<Avatar name={name} />}
       title={name}
-      details={member.displayName ? [member.email, status] : [status]}
+      subtitle={member.displayName ? member.email : undefined}
+      status={status}
       isLoading={removal.isRunning}
       action={
         member.role !== 'owner' &&

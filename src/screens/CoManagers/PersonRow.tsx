@@ -9,7 +9,8 @@ export const PERSON_ROW_HEIGHT = 68;
 interface PersonRowProps {
   badge: ReactElement;
   title: string;
-  details: string[];
+  subtitle?: string;
+  status: string;
   /** Shows a spinner in place of `action`. */
   isLoading: boolean;
   action: ReactNode;
@@ -18,7 +19,8 @@ interface PersonRowProps {
 export default function PersonRow({
   badge,
   title,
-  details,
+  subtitle,
+  status,
   isLoading,
   action,
 }: PersonRowProps): ReactElement {
@@ -27,12 +29,26 @@ export default function PersonRow({
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
       {badge}
       <View accessible style={styles.text}>
-        <AppText variant="detailStrong">{title}</AppText>
-        {details.map(detail => (
-          <AppText key={detail} variant="caption" color="mutedText">
-            {detail}
+        <AppText
+          variant="detailStrong"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="caption"
+            color="mutedText"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
+            {subtitle}
           </AppText>
-        ))}
+        ) : null}
+        <AppText variant="caption" color="mutedText">
+          {status}
+        </AppText>
       </View>
       {isLoading ? (
         <ActivityIndicator color={colors.text} style={styles.spinner} />
@@ -53,6 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS,
   },
-  text: { flex: 1, marginLeft: 12, marginRight: 2 },
+  text: { flex: 1, marginLeft: 12, marginRight: 8 },
   spinner: { width: TOUCH_TARGET },
 });

@@ -6,7 +6,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode, { type QRCodeProps } from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { RADIUS } from '../../libs/layout';
 
@@ -28,6 +28,16 @@ interface QrCodeProps {
   ref: Ref<QrCodeHandle>;
 }
 
+function getCodeProps(url: string, size: number): QRCodeProps {
+  return {
+    value: url,
+    size,
+    quietZone: size * QUIET_ZONE_RATIO,
+    color: MODULE_COLOR,
+    backgroundColor: BACKGROUND_COLOR,
+  };
+}
+
 /**
  * Dark on white in both colour schemes, since many scanners reject inverted codes.
  * iOS exports an SVG only at its layout size, so a large copy lies under the visible one.
@@ -40,14 +50,6 @@ export default function QrCode({ url, ref }: QrCodeProps): ReactElement {
       new Promise(resolve => exportSvg.current?.toDataURL(resolve)),
   }));
 
-  const getCodeProps = (size: number) => ({
-    value: url,
-    size,
-    quietZone: size * QUIET_ZONE_RATIO,
-    color: MODULE_COLOR,
-    backgroundColor: BACKGROUND_COLOR,
-  });
-
   return (
     <View
       accessible
@@ -58,14 +60,14 @@ export default function QrCode({ url, ref }: QrCodeProps): ReactElement {
     >
       <View style={styles.exportCopy}>
         <QRCode
-          {...getCodeProps(EXPORT_SIZE)}
+          {...getCodeProps(url, EXPORT_SIZE)}
           getRef={svg => {
             exportSvg.current = svg;
           }}
         />
       </View>
       <View style={styles.cover}>
-        <QRCode {...getCodeProps(DISPLAY_SIZE)} />
+        <QRCode {...getCodeProps(url, DISPLAY_SIZE)} />
       </View>
     </View>
   );

@@ -70,7 +70,7 @@ export default function QrPanel({
           onPress={() => saving.run()}
         />
         <Chip
-          icon="print-outline"
+          icon={printing.isRunning ? 'hourglass-outline' : 'print-outline'}
           label={t('share.printCards')}
           aria-busy={printing.isRunning}
           disabled={printing.isRunning}
