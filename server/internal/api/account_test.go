@@ -39,7 +39,7 @@ func TestExportClosesTheConnectionWhenAListIsUnreadable(t *testing.T) {
 	server := startServerOn(t, storetest.CreateDatabase(t))
 	owner, _ := server.createOwnerWithList()
 	server.db.MustExec(`ALTER TABLE items DROP COLUMN note`)
-	request := must(http.NewRequest("GET", server.url+"/me/export", nil))
+	request := must(http.NewRequest(http.MethodGet, server.url+"/me/export", nil))
 	request.Header = owner.header
 	if result, err := http.DefaultClient.Do(request); err == nil {
 		result.Body.Close()

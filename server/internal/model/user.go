@@ -1,7 +1,6 @@
 package model
 
 import (
-	"cmp"
 	"slices"
 	"time"
 )
@@ -37,9 +36,6 @@ type User struct {
 	Locale      Locale    `db:"locale"`
 	CreatedAt   time.Time `db:"created_at"`
 }
-
-// PublicName is how the people whom the user invites see the user.
-func (u User) PublicName() string { return cmp.Or(u.DisplayName, u.Email) }
 
 // Normalize cleans the editable fields in place and returns their validation error, if any.
 func (u *User) Normalize() error {
