@@ -2,21 +2,15 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import enAdding from '../locales/en/adding.json';
-import enScreens from '../locales/en/screens.json';
-import enSharing from '../locales/en/sharing.json';
-import isAdding from '../locales/is/adding.json';
-import isScreens from '../locales/is/screens.json';
-import isSharing from '../locales/is/sharing.json';
-import plAdding from '../locales/pl/adding.json';
-import plScreens from '../locales/pl/screens.json';
-import plSharing from '../locales/pl/sharing.json';
+import en from '../locales/en.json';
+import is from '../locales/is.json';
+import pl from '../locales/pl.json';
 import type { Locale } from '../types/generated';
 
 export const resources = {
-  is: { translation: { ...isScreens, ...isAdding, ...isSharing } },
-  en: { translation: { ...enScreens, ...enAdding, ...enSharing } },
-  pl: { translation: { ...plScreens, ...plAdding, ...plSharing } },
+  is: { translation: is },
+  en: { translation: en },
+  pl: { translation: pl },
 };
 
 declare module 'i18next' {
