@@ -1,11 +1,11 @@
 package linkpreview
 
 import (
-	"bytes"
 	"context"
 	"fmt"
 	"io"
-	"regexp"
+	"slices"
+	"strings"
 	"unicode/utf8"
 
 	"golang.org/x/net/html"
@@ -19,7 +19,7 @@ const (
 	parseChunkBytes = 1024
 )
 
-var formattingTagPattern = regexp.MustCompile(`</?(?i:a|b|big|code|em|font|i|nobr|s|small|strike|strong|tt|u)\b`)
+var formattingTagNames = []string{"a", "b", "big", "code", "em", "font", "i", "nobr", "s", "small", "strike", "strong", "tt", "u"}
 
 // parseHTML returns the tree of body, whose size is proportional to that of body. It stops when ctx ends.
 func parseHTML(ctx context.Context, body []byte, contentType string) (*html.Node, error) {
@@ -27,10 +27,7 @@ func parseHTML(ctx context.Context, body []byte, contentType string) (*html.Node
 	if err != nil {
 		return nil, fmt.Errorf("decode page: %w", err)
 	}
-	// HTML copies every unclosed formatting element into each later paragraph, which
-	// expands 40 KB of markup to 150 MB. A renamed element is an ordinary one.
-	text = formattingTagPattern.ReplaceAll(text, []byte("${0}"+formattingTagSuffix))
-	root, err := html.Parse(contextReader{ctx, bytes.NewReader(text)})
+	root, err := html.Parse(contextReader{ctx, strings.NewReader(renameFormattingTags(string(text)))})
 	if err != nil {
 		return nil, fmt.Errorf("parse HTML: %w", err)
 	}
@@ -45,6 +42,24 @@ func decodePage(body []byte, contentType string) ([]byte, error) {
 	}
 	encoding, _, _ := charset.DetermineEncoding(body, contentType)
 	return encoding.NewDecoder().Bytes(body)
+}
+
+// renameFormattingTags makes formatting elements ordinary ones. HTML copies every unclosed
+// formatting element into each later paragraph, which expands 40 KB of markup to 150 MB.
+func renameFormattingTags(markup string) string {
+	var renamed strings.Builder
+	renamed.Grow(len(markup))
+	for segment := range strings.SplitAfterSeq(markup, "<") {
+		tag := strings.TrimPrefix(segment, "/")
+		nameLength := strings.IndexAny(tag, " \t\n\f\r/>")
+		if nameLength > 0 && slices.Contains(formattingTagNames, strings.ToLower(tag[:nameLength])) {
+			renamed.WriteString(strings.TrimSuffix(segment, tag[nameLength:]))
+			renamed.WriteString(formattingTagSuffix)
+			segment = tag[nameLength:]
+		}
+		renamed.WriteString(segment)
+	}
+	return renamed.String()
 }
 
 // isStruckOut reports the markup that shops use for the price before a sale.
