@@ -46,7 +46,7 @@ function applyResponse(page) {
 
 async function submitForm(event) {
   const { target: form, submitter } = event;
-  if (form.method === 'dialog' || form.closest('#member')) {
+  if ((submitter?.formMethod || form.method) === 'dialog') {
     return;
   }
   event.preventDefault();

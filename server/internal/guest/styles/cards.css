@@ -1,4 +1,5 @@
 #cards {
+  container-type: inline-size;
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(10rem, 100%), 1fr));
   gap: 0.75rem;
@@ -55,8 +56,8 @@
   stroke-width: 1;
 }
 .thumbnail {
-  width: 4rem;
-  height: 4rem;
+  width: 64px;
+  height: 64px;
   border-radius: var(--control-radius);
 }
 .badge {
@@ -139,6 +140,7 @@
 /* A constant box keeps the card's height the same for every remaining quantity. */
 .remaining {
   min-width: 3.6em;
+  margin-left: auto;
   color: var(--muted-color);
   font-size: 0.875rem;
   text-align: right;
@@ -177,7 +179,8 @@
     var(--shadow);
 }
 
-@media (max-width: 22.49em) {
+/* Too narrow for two columns. With large text it is too narrow for a row as well, and the card stacks. */
+@container (16rem <= width < 20.75rem) {
   .card {
     flex-direction: row;
   }

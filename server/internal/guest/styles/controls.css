@@ -162,13 +162,14 @@
 
 .copy-row {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 1rem;
+  gap: 0.5rem 0.75rem;
   text-align: left;
 }
 .copy-row p {
   display: grid;
-  flex: 1;
+  flex: 1 1 9.5rem;
   justify-items: start;
 }
 .copy-row .label {

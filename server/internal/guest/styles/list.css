@@ -91,7 +91,7 @@ summary span {
   gap: 0.5rem 0.75rem;
 }
 .reservation-text {
-  flex: 1 1 8rem;
+  flex: 1 1 7rem;
 }
 .reservation .name {
   font-weight: 600;

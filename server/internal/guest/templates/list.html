@@ -7,8 +7,8 @@
 <section class="banner" id="archived">{{icon "lock"}}<div><h2>{{t "list.archivedTitle"}}</h2><p>{{t "list.archivedText"}}</p></div></section>
 {{end}}
 <form id="list-form" action="{{.Path}}/reserve">
-{{/* A disabled default button keeps Enter in a filter from submitting the first Reserve or Cancel. */}}
-<button class="default-button" disabled hidden></button>
+{{/* Enter in a filter activates the first button. This one does nothing, unlike Reserve or Cancel. */}}
+<button class="visually-hidden" formmethod="dialog" tabindex="-1" aria-hidden="true"></button>
 <input type="hidden" name="slug" value="{{.Slug}}">
 {{with .Bank}}{{template "bank" .}}{{end}}
 {{with .Own}}
