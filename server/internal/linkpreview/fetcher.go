@@ -117,16 +117,17 @@ func (f *Fetcher) fetchProduct(ctx context.Context, address string) (Product, er
 	if err != nil {
 		return Product{}, fmt.Errorf("read response body: %w", err)
 	}
-	return runUntilDone(ctx, func() (Product, error) { return f.parseWithinBudget(ctx, body, contentType, pageURL) })
+	return f.parseWithinBudget(ctx, body, contentType, pageURL)
 }
 
+// parseWithinBudget releases the budget when ctx ends, so that a slow page cannot block the others for longer.
 func (f *Fetcher) parseWithinBudget(ctx context.Context, body []byte, contentType string, pageURL *url.URL) (Product, error) {
 	weight := int64(len(body))
 	if err := f.parseBudget.Acquire(ctx, weight); err != nil {
 		return Product{}, fmt.Errorf("wait for page parser: %w", err)
 	}
 	defer f.parseBudget.Release(weight)
-	return ParsePage(ctx, body, contentType, pageURL)
+	return runUntilDone(ctx, func() (Product, error) { return ParsePage(ctx, body, contentType, pageURL) })
 }
 
 // fetchFirstImage returns the key of the first of imageURLs that can be stored.
@@ -158,7 +159,7 @@ func (f *Fetcher) fetchImage(ctx context.Context, imageURL string) (string, erro
 }
 
 // runUntilDone returns the result of work, or ctx's error if ctx ends first.
-// Decoding an image cannot be interrupted, so work then finishes in the
+// Parsing and decoding do not stop at once, so work then finishes in the
 // background. A panic in work becomes an error, because the HTTP server's
 // recovery does not cover this goroutine.
 func runUntilDone[T any](ctx context.Context, work func() (T, error)) (T, error) {

@@ -16,7 +16,8 @@ const (
 	// formattingTagSuffix is a zero-width space, which cleanText removes where a tag was only text.
 	formattingTagSuffix = "\u200b"
 	// parseChunkBytes is how much the parser reads between two checks of its context.
-	parseChunkBytes = 1024
+	// The tokenizer copies its unfinished token at each read, so small reads are slow.
+	parseChunkBytes = 64 << 10
 )
 
 var formattingTagNames = []string{"a", "b", "big", "code", "em", "font", "i", "nobr", "s", "small", "strike", "strong", "tt", "u"}
