@@ -14,7 +14,7 @@ export interface KeyValueStorage {
 /** One flat, durable directory that is private to the app. `name` has no slash. */
 export interface FileStorage {
   listFileNames(): Promise<string[]>;
-  /** Resolves to null when the file does not exist. */
+  /** Resolves to null when the file does not exist. Invalid UTF-8 is no error. */
   readText(name: string): Promise<string | null>;
   /** Not atomic: a crash can leave the file truncated. */
   writeText(name: string, content: string): Promise<void>;

@@ -182,7 +182,7 @@ export function createSessionService(
         if (session === null) {
           return closeSession(null);
         }
-        // When the directory is unreadable, signing in again repeats the attempt.
+        // When the queue is unreadable, the next start or sign-in repeats the attempt.
         await openSession(session).catch(() =>
           closeSession(session.user.email),
         );

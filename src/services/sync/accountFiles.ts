@@ -1,15 +1,22 @@
 import type { z } from 'zod';
 import { createMutex } from '../../libs/utils/async.utils';
 import type { FileStorage } from '../device.service';
-import { AppError, ignoreError, withErrorCode } from '../error.service';
+import {
+  AppError,
+  ignoreError,
+  toAppError,
+  withErrorCode,
+} from '../error.service';
 import { decodeDocument, encodeDocument } from './fileFormats';
 
 type FileKind = 'list' | 'edit' | 'rejection' | 'photo';
 
 export interface StoredDocument<T> {
   key: string;
-  /** Null when the file is corrupt. */
+  /** Null when the file is corrupt or could not be read. */
   data: T | null;
+  /** Set when the read itself failed, so the content may be intact. */
+  readError?: AppError;
 }
 
 /** One account's files, named `<userId>.<kind>.<key>.<extension>`. Failures are `storage_failed`. */
@@ -65,11 +72,13 @@ export function createAccountFiles(
       const keys = await listKeys(kind);
       return Promise.all(
         keys.map(async key => {
-          // Reading fails when a crash cut the file inside a UTF-8 sequence.
-          const text = await files
-            .readText(getFileName(kind, key))
-            .catch(() => null);
-          return { key, data: decodeDocument(schema, text) };
+          try {
+            const text = await files.readText(getFileName(kind, key));
+            return { key, data: decodeDocument(schema, text) };
+          } catch (error) {
+            const readError = toAppError(error, 'storage_failed');
+            return { key, data: null, readError };
+          }
         }),
       );
     },

@@ -58,6 +58,11 @@ export function createEditQueue(
 
   async function loadEdits(): Promise<void> {
     const documents = await files.readDocuments('edit', queuedEditSchema);
+    // Skipping an intact edit would lose it, or send it later and out of order.
+    const readError = documents.find(document => document.readError)?.readError;
+    if (readError) {
+      throw readError;
+    }
     lastSequence = Math.max(0, ...documents.map(({ key }) => Number(key) || 0));
     edits = documents
       .flatMap(({ data }) => data ?? [])

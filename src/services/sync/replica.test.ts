@@ -98,3 +98,30 @@ test('only one file per list remains after the queue is sent', async () => {
   await advanceTime();
   expect(scenario.device.disk.files.size).toBe(1);
 });
+
+test('an edit whose file fails to read once is sent after the next start', async () => {
+  const { files } = scenario.device.services;
+  const { readText } = files;
+  const [editFileName] = scenario.findFileNames('edit');
+  files.readText = name =>
+    name === editFileName ? Promise.reject(new Error('EIO')) : readText(name);
+  await scenario.restart();
+  files.readText = readText;
+
+  await scenario.restart();
+  await scenario.setConnected(true);
+
+  expect(getQuantities(scenario.serverItems)).toEqual([2, 3]);
+});
+
+test('a cache file that fails to read is refetched', async () => {
+  const { files } = scenario.device.services;
+  const { readText } = files;
+  files.readText = name =>
+    name.includes('.list.') ? Promise.reject(new Error('EIO')) : readText(name);
+
+  await scenario.restart();
+  await scenario.setConnected(true);
+
+  expect(getQuantities(scenario.items)).toEqual([2, 3]);
+});
