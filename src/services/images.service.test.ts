@@ -119,3 +119,17 @@ test.each<[string, (scenario: Scenario) => unknown]>([
     rejectedEdits: [{ itemName: 'Vase', code: 'photo_failed' }],
   });
 });
+
+test('backs off when a proxy refuses every upload but no other request', async () => {
+  const scenario = await addItemWithOfflinePhoto();
+  for (let index = 0; index < 100; index++) {
+    scenario.api.failNext('uploadImage', { status: 413 });
+  }
+  await scenario.setConnected(true);
+  await advanceTime(60_000);
+  const earlierCount = scenario.countRequests('uploadImage');
+
+  await advanceTime(60_000);
+
+  expect(scenario.countRequests('uploadImage') - earlierCount).toBe(2);
+});

@@ -53,7 +53,12 @@ export function createSyncService(
 
   return {
     sendEdits: sendTask.run,
-    scheduleRefresh: refreshTask.scheduleRetry,
+    scheduleRefresh() {
+      // A waiting edit has its own retry, whose backoff every successful refresh would bypass.
+      if (replica.queue.getNextEdit() === undefined) {
+        refreshTask.scheduleRetry();
+      }
+    },
     refresh() {
       sendTask.run();
       return refreshTask.run();
