@@ -68,13 +68,21 @@ export function createAccountServices(
     store.get(isOfflineAtom),
   );
   const sync = createSyncService(api, replica, images, publishState);
+  const items = createItemActions(replica, sync);
 
   return {
     api,
     sync,
     images,
-    lists: createListActions({ api, replica, sync, images, userId: user.id }),
-    items: createItemActions(replica, sync, signal),
+    items,
+    lists: createListActions({
+      api,
+      replica,
+      sync,
+      images,
+      items,
+      userId: user.id,
+    }),
     remote: createRemoteService(device, api, token),
     dismissRejectedEdit: replica.queue.removeRejectedEdit,
     removeFiles: files.removeAllFiles,
@@ -92,6 +100,7 @@ export function createAccountServices(
       publishState(EMPTY_ACCOUNT_STATE);
       abortController.abort();
       sync.stop();
+      items.endUndoWindows();
       return files.close();
     },
   };

@@ -1,4 +1,6 @@
 import { createStore } from 'jotai';
+import type { AppStateStatus } from 'react-native';
+import { accountServicesAtom } from '../state/account.atoms';
 import { isConnectedAtom, isReachableAtom } from '../state/network.atoms';
 import { deviceLocaleAtom } from '../state/session.atoms';
 import type { Store } from '../state/store';
@@ -19,7 +21,7 @@ export interface AppServices {
   incomingLinks: IncomingLinkService;
   /** Restores the session and subscribes to the device. The result stops all background work. */
   start(): Unsubscribe;
-  synchronize(): Promise<void>;
+  handleAppState(state: AppStateStatus): void;
 }
 
 function findDeviceLocale(preferredLanguages: string[]): Locale {
@@ -44,12 +46,21 @@ export function createAppServices(device: DeviceServices): AppServices {
     }
   }
 
+  function handleAppState(state: AppStateStatus): void {
+    if (state === 'active') {
+      session.synchronize();
+    } else if (state === 'background') {
+      // Timers stop in the background, so an undo window would block the queue until the user returns.
+      store.get(accountServicesAtom)?.items.endUndoWindows();
+    }
+  }
+
   return {
     device,
     store,
     incomingLinks,
     session: session.actions,
-    synchronize: session.synchronize,
+    handleAppState,
     start() {
       session.restore();
       const stopLinks = incomingLinks.start();

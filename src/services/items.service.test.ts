@@ -160,6 +160,21 @@ describe('deleteItem', () => {
     expect(await deletion.undo()).toBe(false);
   });
 
+  test('sends the deletion when the app enters the background', async () => {
+    await scenario.account.items.deleteItem(scenario.items[1]);
+
+    scenario.app.services.handleAppState('background');
+    await advanceTime();
+
+    expect(scenario.serverItems).toHaveLength(2);
+  });
+
+  test('undo resolves to false after the app was in the background', async () => {
+    const deletion = await scenario.account.items.deleteItem(scenario.items[1]);
+    scenario.app.services.handleAppState('background');
+    expect(await deletion.undo()).toBe(false);
+  });
+
   test('leaves reservedUnits unchanged while the deletion is pending', async () => {
     scenario.api.reserve(scenario.items[1].id, 1);
     await scenario.account.sync.refresh();

@@ -1,6 +1,6 @@
 import { createId } from '../libs/utils/id.utils';
 import { isEmptyObject, pickChangedFields } from '../libs/utils/object.utils';
-import type { Edit } from '../types/edit';
+import type { Edit, QueuedEdit } from '../types/edit';
 import type { ItemPatch } from '../types/generated';
 import type { ItemDraft, ListItem } from '../types/list';
 import { AppError } from './error.service';
@@ -29,6 +29,8 @@ export interface ItemActions {
   moveItem(item: ListItem, toIndex: number): Promise<void>;
   /** Sends nothing during the undo window: the new totals would reveal whether the item was reserved. */
   deleteItem(item: ListItem): Promise<PendingDeletion>;
+  /** Makes the pending deletions final, and starts sending them and the edits behind them. */
+  endUndoWindows(): void;
   /** Resolves to the copy's id. */
   copyItem(item: ListItem, targetListId: string): Promise<string>;
 }
@@ -49,9 +51,10 @@ function toItemDraft(item: ListItem): ItemDraft {
 export function createItemActions(
   replica: Replica,
   sync: SyncService,
-  signal: AbortSignal,
 ): ItemActions {
   const { queue } = replica;
+  /** Holds a timer for each deletion that can still be undone. */
+  const undoTimers = new Map<QueuedEdit, ReturnType<typeof setTimeout>>();
 
   function getItems(listId: string): ListItem[] {
     const list = replica.getView(listId);
@@ -86,9 +89,30 @@ export function createItemActions(
     }
   }
 
+  /** Returns false when the undo window of `edit` had already ended. */
+  function removeUndoTimer(edit: QueuedEdit): boolean {
+    clearTimeout(undoTimers.get(edit));
+    return undoTimers.delete(edit);
+  }
+
+  function releaseEdit(edit: QueuedEdit): void {
+    removeUndoTimer(edit);
+    queue.releaseEdit(edit);
+    sync.sendEdits();
+  }
+
+  async function undoDeletion(edit: QueuedEdit): Promise<boolean> {
+    if (!removeUndoTimer(edit)) {
+      return false;
+    }
+    await queue.removeEdit(edit).finally(() => releaseEdit(edit));
+    return true;
+  }
+
   return {
     addItem,
     updateItem,
+    endUndoWindows: () => [...undoTimers.keys()].forEach(releaseEdit),
     toggleFavourite: item => updateItem(item, { favourite: !item.favourite }),
     copyItem: (item, targetListId) => addItem(targetListId, toItemDraft(item)),
 
@@ -109,32 +133,11 @@ export function createItemActions(
         { ...getEditTarget(item), type: 'delete' },
         true,
       );
-      let canUndo = true;
-      const timer = setTimeout(releaseEdit, UNDO_WINDOW_MS + UNDO_MARGIN_MS);
-      signal.addEventListener('abort', endUndoWindow);
-
-      function endUndoWindow(): void {
-        canUndo = false;
-        clearTimeout(timer);
-        signal.removeEventListener('abort', endUndoWindow);
-      }
-
-      function releaseEdit(): void {
-        endUndoWindow();
-        queue.releaseEdit(edit);
-        sync.sendEdits();
-      }
-
-      return {
-        async undo() {
-          if (!canUndo) {
-            return false;
-          }
-          endUndoWindow();
-          await queue.removeEdit(edit).finally(releaseEdit);
-          return true;
-        },
-      };
+      undoTimers.set(
+        edit,
+        setTimeout(() => releaseEdit(edit), UNDO_WINDOW_MS + UNDO_MARGIN_MS),
+      );
+      return { undo: () => undoDeletion(edit) };
     },
   };
 }

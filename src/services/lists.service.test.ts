@@ -76,6 +76,14 @@ test('duplicateList includes an edit that was still queued', async () => {
   expect(copy.items).toMatchObject([{ name: 'Teapot', favourite: true }]);
 });
 
+test('duplicateList leaves out an item whose deletion could still be undone', async () => {
+  await scenario.account.items.deleteItem(scenario.items[0]);
+
+  const copy = await scenario.account.lists.duplicateList(scenario.list.id);
+
+  expect(copy.items).toEqual([]);
+});
+
 test("deleteList discards the list's files and edits without a report", async () => {
   await scenario.account.items.deleteItem(scenario.items[0]);
 

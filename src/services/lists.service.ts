@@ -15,6 +15,7 @@ import type { ListView } from '../types/list';
 import type { ApiOptions } from './api.service';
 import { toAppError } from './error.service';
 import type { ImageService } from './images.service';
+import type { ItemActions } from './items.service';
 import type { SyncService } from './sync.service';
 import { toListView } from './sync/listView';
 import type { Replica } from './sync/replica';
@@ -37,6 +38,7 @@ interface Dependencies {
   replica: Replica;
   sync: SyncService;
   images: ImageService;
+  items: ItemActions;
   userId: string;
 }
 
@@ -45,6 +47,7 @@ export function createListActions({
   replica,
   sync,
   images,
+  items,
   userId,
 }: Dependencies): ListActions {
   const submittedListIds = new Set<string>();
@@ -103,6 +106,7 @@ export function createListActions({
       saveList(() => updateList({ ...api, path: { listId }, body })),
     async duplicateList(listId) {
       // The server makes the copy, so it needs the pending edits first.
+      items.endUndoWindows();
       await sync.sendEdits();
       return saveList(() => duplicateList({ ...api, path: { listId } }));
     },

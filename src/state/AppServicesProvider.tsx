@@ -26,11 +26,10 @@ export default function AppServicesProvider({
 
   useEffect(() => {
     const stopServices = services.start();
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        services.synchronize();
-      }
-    });
+    const subscription = AppState.addEventListener(
+      'change',
+      services.handleAppState,
+    );
     return () => {
       subscription.remove();
       stopServices();
