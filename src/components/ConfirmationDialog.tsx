@@ -19,7 +19,8 @@ export default function ConfirmationDialog(): ReactElement | null {
     <BottomSheet
       isVisible={answer === null}
       title={confirmation.title}
-      onClose={() => setAnswer(false)}
+      // The second tap of a double tap reaches the backdrop while the sheet slides out.
+      onClose={() => setAnswer(answer ?? false)}
       onClosed={() => {
         confirmation.resolve(answer === true);
         setConfirmation(null);
