@@ -25,10 +25,14 @@ export default function CodeInput({
 
   function changeText(text: string): void {
     const digits = text.replace(/\D/g, '');
-    // Digits typed or pasted after a complete code start a new one.
-    const isAppended = value.length === CODE_LENGTH && digits.startsWith(value);
-    const newDigits = isAppended ? digits.slice(CODE_LENGTH) : digits;
-    onChange(newDigits.slice(0, CODE_LENGTH) || digits);
+    const addedDigits = digits.startsWith(value)
+      ? digits.slice(value.length)
+      : '';
+    // A whole pasted code, or any digit after a complete code, starts a new one.
+    const isNewCode =
+      addedDigits.length === CODE_LENGTH ||
+      (value.length === CODE_LENGTH && addedDigits !== '');
+    onChange((isNewCode ? addedDigits : digits).slice(0, CODE_LENGTH));
   }
 
   function getBorderColor(index: number): string {
@@ -58,10 +62,10 @@ export default function CodeInput({
           </View>
         ))}
       </View>
+      {/* No caretHidden: without a caret, the system shows no Paste menu. */}
       <TextInput
         aria-label={t('signIn.code')}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         value={value}
@@ -84,6 +88,11 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     borderWidth: 1.5,
   },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent' },
+  input: {
+    // iOS sends no touches to a view whose opacity is 0.01 or less.
+    opacity: 0.02,
+    color: 'transparent',
+    // A tap on any box then puts the caret after the last digit.
+    fontSize: 1,
+  },
 });

@@ -47,6 +47,13 @@ test('replaces a wrong code with one that is pasted after it', async () => {
   expect(await screen.findByText('My lists')).toBeVisible();
 });
 
+test('replaces an incomplete code with one that is pasted after it', async () => {
+  const { code } = await renderCodeEntry();
+  await fillField('Code', '12');
+  await fillField('Code', `12${code}`);
+  expect(await screen.findByText('My lists')).toBeVisible();
+});
+
 test('asks for six digits when the code is incomplete', async () => {
   await renderCodeEntry();
   await fillField('Code', '123');
