@@ -1,14 +1,9 @@
-import { readDigits, removeInvisibleMarks } from './text.utils';
+import { removeInvisibleMarks } from './text.utils';
 
 const MAX_EMAIL_LENGTH = 254;
-const CODE_LENGTH = 6;
 const EMAIL = /^[^\s@<>(),;:"]+@(?:[^\s@<>(),;:".]+\.)+[^\s@<>(),;:".]{2,}$/;
 
 export function normalizeEmail(text: string): string | null {
   const email = removeInvisibleMarks(text).trim().toLowerCase();
   return email.length <= MAX_EMAIL_LENGTH && EMAIL.test(email) ? email : null;
-}
-
-export function normalizeCode(text: string): string | null {
-  return readDigits(text, CODE_LENGTH);
 }

@@ -21,7 +21,10 @@ function simulateUtcOffset(offsetHours: number) {
   }
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 test.each([-5, 13])('shows 24 December at UTC offset %i', async offsetHours => {
   const date = {
@@ -74,4 +77,9 @@ test('converts any date to a local Date and back', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('converts null to the local day, also just before midnight', () => {
+  jest.useFakeTimers({ now: new Date(2027, 5, 17, 23, 59) });
+  expect(toLocalDate(null)).toEqual(new Date(2027, 5, 17, 12));
 });

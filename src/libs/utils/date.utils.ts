@@ -39,9 +39,12 @@ export function toDateString(localDate: Date): string {
     .join('-');
 }
 
-/** Returns local noon of `date`. `new Date(date)` is UTC midnight, the day before in the west. */
-export function toLocalDate(date: string): Date {
-  const { year, month, day } = splitDate(date);
+/**
+ * Returns local noon of `date`, or of today when it is null. `new Date(date)` is
+ * UTC midnight, which is the day before at a negative UTC offset.
+ */
+export function toLocalDate(date: string | null): Date {
+  const { year, month, day } = splitDate(date ?? toDateString(new Date()));
   return new Date(year, month - 1, day, 12);
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { GiftList } from '../../types/generated';
 import { zLocale, zOccasion, zTheme } from '../../types/generated/zod.gen';
 import type { ItemDraft } from '../../types/list';
-import { normalizeCode, normalizeEmail } from './account.utils';
+import { normalizeEmail } from './account.utils';
 import {
   formatKennitala,
   normalizeBankAccount,
@@ -54,10 +54,6 @@ export const emailFormSchema = z.object({
   email: createRequiredValue(normalizeEmail, 'validation.email'),
 });
 
-export const codeFormSchema = z.object({
-  code: createRequiredValue(normalizeCode, 'validation.code'),
-});
-
 export const displayNameFormSchema = z.object({
   displayName: createRequiredText(LIMITS.displayName),
 });
@@ -71,10 +67,6 @@ export const linkFormSchema = z.object({
 
 export const barcodeFormSchema = z.object({
   barcode: createRequiredValue(normalizeBarcode, 'validation.barcode'),
-});
-
-export const passwordFormSchema = z.object({
-  password: z.string().refine(isValidPassword, 'validation.passwordLength'),
 });
 
 export const itemFormSchema = z.object({

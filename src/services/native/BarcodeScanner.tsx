@@ -15,8 +15,6 @@ import {
 import type { BarcodeScannerProps } from '../device.service';
 import { useBarcodeOutput } from './useBarcodeOutput';
 
-const UPC_A_LENGTH = 12;
-
 /** `useCameraDevice` returns undefined both while loading and without a camera; this hook tells them apart. */
 function useBackCamera(onUnavailable: () => void): CameraDevice | undefined {
   const [device, setDevice] = useState<CameraDevice>();
@@ -46,8 +44,7 @@ export default function BarcodeScanner({
   const output = useBarcodeOutput(values => {
     const digits = values.find(Boolean);
     if (digits) {
-      // ML Kit gives UPC-A 12 digits and AVFoundation 13, with a leading zero.
-      onBarcodeScanned(digits.length === UPC_A_LENGTH ? `0${digits}` : digits);
+      onBarcodeScanned(digits);
     }
   });
 

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
+import { toDateString, toLocalDate } from '../../libs/utils/date.utils';
 import type { DatePickerProps } from '../device.service';
-import { formatCalendarDate, parseCalendarDate } from './calendarDate';
 
 const MONDAY = 1;
 
@@ -12,10 +12,10 @@ export default function DatePicker({
   onDismiss,
 }: DatePickerProps): null {
   const handlePick = useEffectEvent((value: Date) =>
-    onPick(formatCalendarDate(value)),
+    onPick(toDateString(value)),
   );
   const handleDismiss = useEffectEvent(() => onDismiss());
-  const getInitialValue = useEffectEvent(() => parseCalendarDate(date));
+  const getInitialValue = useEffectEvent(() => toLocalDate(date));
 
   // The library's component would reset the selection whenever a callback prop changes.
   useEffect(() => {

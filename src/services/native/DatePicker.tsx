@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
+import { toDateString, toLocalDate } from '../../libs/utils/date.utils';
 import type { Locale } from '../../types/generated';
 import type { DatePickerProps } from '../device.service';
-import { formatCalendarDate, parseCalendarDate } from './calendarDate';
 
 // The week starts on Monday in all three regions, as it does in Iceland.
 const CALENDAR_LOCALES: Record<Locale, string> = {
@@ -22,8 +22,8 @@ export default function DatePicker({
       mode="date"
       display="inline"
       locale={CALENDAR_LOCALES[locale]}
-      value={parseCalendarDate(date)}
-      onValueChange={(_event, value) => onPick(formatCalendarDate(value))}
+      value={toLocalDate(date)}
+      onValueChange={(_event, value) => onPick(toDateString(value))}
     />
   );
 }
