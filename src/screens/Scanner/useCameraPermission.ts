@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useAppActivation } from '../../libs/hooks/useAppActivation';
 import { useDevice } from '../../libs/hooks/useDevice';
 import type { PermissionStatus } from '../../services/device.service';
 
@@ -9,15 +9,12 @@ export function useCameraPermission(): PermissionStatus | null {
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
-    const reportUnavailable = (): void => setStatus('unavailable');
-    permissions.requestCamera().then(setStatus, reportUnavailable);
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        permissions.checkCamera().then(setStatus, reportUnavailable);
-      }
-    });
-    return () => subscription.remove();
+    permissions.requestCamera().then(setStatus, () => setStatus('unavailable'));
   }, [permissions]);
+
+  useAppActivation(() => {
+    permissions.checkCamera().then(setStatus, () => setStatus('unavailable'));
+  });
 
   return status;
 }
