@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import AppText from './AppText';
 import type { IconName } from './Icon';
 import IconBadge from './IconBadge';
@@ -10,11 +11,12 @@ interface IconListProps {
 
 /** Short statements, each beside an icon. */
 export default function IconList({ entries }: IconListProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.list}>
       {entries.map(({ icon, text }) => (
         <View key={icon} style={styles.entry}>
-          <IconBadge icon={icon} />
+          {!isLargeText && <IconBadge icon={icon} />}
           <AppText variant="detail" style={styles.text}>
             {text}
           </AppText>

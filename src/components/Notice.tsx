@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../libs/colors';
 import { useAnnouncement } from '../libs/hooks/useAnnouncement';
 import { useColors } from '../libs/hooks/useColors';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { RADIUS, TOUCH_TARGET } from '../libs/layout';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
@@ -39,23 +40,32 @@ export default function Notice({
   style,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, text } = TONE_COLORS[tone];
   useAnnouncement(tone === 'neutral' ? undefined : message);
   return (
     <View
-      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.notice,
+        !isLargeText && styles.row,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
-      <Icon name={icon} size={18} color={text} />
+      {!isLargeText && <Icon name={icon} size={18} color={text} />}
       <AppText
         role={tone === 'danger' ? 'alert' : undefined}
         variant="chip"
         color={text}
-        style={styles.message}
+        style={[styles.message, !isLargeText && styles.rowMessage]}
       >
         {message}
       </AppText>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, !isLargeText && styles.rowAction]}
+        >
           <AppText variant="detailStrong" isCentered>
             {action.label}
           </AppText>
@@ -66,18 +76,10 @@ export default function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 12,
-    borderRadius: RADIUS,
-  },
-  message: { flex: 1, paddingVertical: 9 },
-  action: {
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    maxWidth: '35%',
-    justifyContent: 'center',
-  },
+  notice: { paddingHorizontal: 12, borderRadius: RADIUS },
+  message: { paddingVertical: 9 },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  rowMessage: { flex: 1 },
+  rowAction: { minWidth: TOUCH_TARGET, maxWidth: '35%' },
 });

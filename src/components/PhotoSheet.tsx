@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../libs/hooks/useConfirmation';
 import { useDevice } from '../libs/hooks/useDevice';
 import { useErrorToast } from '../libs/hooks/useErrorToast';
+import { useSettingsPrompt } from '../libs/hooks/useSettingsPrompt';
 import { useToast } from '../libs/hooks/useToast';
 import type { PhotoSource } from '../services/device.service';
 import { withErrorCode } from '../services/error.service';
@@ -24,8 +24,8 @@ export default function PhotoSheet({
   onClose,
 }: PhotoSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { photos, permissions } = useDevice();
-  const requestConfirmation = useConfirmation();
+  const { photos } = useDevice();
+  const offerSettings = useSettingsPrompt();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
 
@@ -46,17 +46,6 @@ export default function PhotoSheet({
     });
   }
 
-  async function offerSettings(source: PhotoSource): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t(`photo.${source}.deniedTitle`),
-      message: t(`photo.${source}.deniedMessage`),
-      confirmLabel: t('scanner.openSettings'),
-    });
-    if (isConfirmed) {
-      await permissions.openSettings();
-    }
-  }
-
   async function pickPhoto(source: PhotoSource): Promise<void> {
     const result = await withErrorCode(
       'photo_failed',
@@ -65,7 +54,10 @@ export default function PhotoSheet({
     if (result.status === 'picked') {
       onPick(result.uri);
     } else if (result.status === 'denied') {
-      await offerSettings(source);
+      await offerSettings(
+        t(`photo.${source}.deniedTitle`),
+        t(`photo.${source}.deniedMessage`),
+      );
     } else if (result.status === 'unavailable') {
       showToast({ message: t(`photo.${source}.unavailable`) });
     }

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { RADIUS } from '../libs/layout';
 import Field from './Field';
 
@@ -17,6 +18,7 @@ export default function SettingsGroup({
   children,
 }: SettingsGroupProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <Field label={title} hint={hint}>
       <View style={[styles.card, { backgroundColor: colors.surface }]}>
@@ -24,7 +26,11 @@ export default function SettingsGroup({
           index > 0 && (
             <View
               key={`divider-${index}`}
-              style={[styles.divider, { backgroundColor: colors.border }]}
+              style={[
+                styles.divider,
+                !isLargeText && styles.iconInset,
+                { backgroundColor: colors.border },
+              ]}
             />
           ),
           row,
@@ -36,5 +42,6 @@ export default function SettingsGroup({
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, overflow: 'hidden' },
-  divider: { height: 1, marginLeft: 48 },
+  divider: { height: 1 },
+  iconInset: { marginLeft: 48 },
 });

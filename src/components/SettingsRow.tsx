@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import Touchable from './Touchable';
@@ -28,6 +29,7 @@ export default function SettingsRow({
   isLoading = false,
 }: SettingsRowProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const color = isDestructive ? 'danger' : 'text';
   return (
     <Touchable
@@ -38,7 +40,7 @@ export default function SettingsRow({
       onPress={() => onPress()}
       style={styles.row}
     >
-      <Icon name={icon} color={color} />
+      {!isLargeText && <Icon name={icon} color={color} />}
       <View style={styles.content}>
         <View style={styles.labelAndValue}>
           <AppText color={color} style={styles.text}>

@@ -5,6 +5,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useColors } from '../libs/hooks/useColors';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { CONTROL_HEIGHT, GUTTER, PILL_RADIUS, RADIUS } from '../libs/layout';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
@@ -27,6 +28,7 @@ export default function SwitchRow({
   onChange,
 }: SwitchRowProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) },
@@ -40,7 +42,7 @@ export default function SwitchRow({
       onPress={() => onChange(!value)}
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
-      {icon && <Icon name={icon} size={20} color="accent" />}
+      {icon && !isLargeText && <Icon name={icon} size={20} color="accent" />}
       <AppText style={styles.label}>{label}</AppText>
       <View
         style={[

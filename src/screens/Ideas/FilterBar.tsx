@@ -27,7 +27,7 @@ export default function FilterBar({
       contentContainerStyle={styles.chips}
     >
       <FilterChip
-        title={t('ideas.occasion')}
+        title={t('listSettings.occasion')}
         anyLabel={t('ideas.anyOccasion')}
         options={OCCASIONS.map(value => ({
           value,

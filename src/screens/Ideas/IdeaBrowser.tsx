@@ -84,7 +84,7 @@ export default function IdeaBrowser({
     const hasFilters = Object.values(filters).some(Boolean);
     return (
       <EmptyState
-        illustration="magnifier"
+        illustration="lightBulb"
         title={t('ideas.emptyTitle')}
         message={t(hasFilters ? 'ideas.emptyFiltered' : 'ideas.emptyMessage')}
       >

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import { SkeletonBlock } from '../../components/Skeleton';
 import Touchable from '../../components/Touchable';
 import { useColors } from '../../libs/hooks/useColors';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { PILL_RADIUS } from '../../libs/layout';
 import { formatPrice } from '../../libs/utils/price.utils';
 import type { Idea } from '../../types/generated';
@@ -13,7 +14,13 @@ import IdeaImage from './IdeaImage';
 
 /** Half of the gap between the grid's columns. */
 export const CARD_MARGIN = 6;
-const IMAGE_ASPECT_RATIO = 1.15;
+
+/** The card's share of the row, and the proportions of its image. */
+function useCardLayout(): { width: DimensionValue; aspectRatio: number } {
+  return useIsLargeText()
+    ? { width: '100%', aspectRatio: 2 }
+    : { width: '50%', aspectRatio: 1.15 };
+}
 
 interface IdeaCardProps {
   idea: Idea;
@@ -30,15 +37,16 @@ function IdeaCard({
 }: IdeaCardProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { width, aspectRatio } = useCardLayout();
   const { name, shop } = idea;
   const price = t('common.aboutPrice', { price: formatPrice(idea.priceIsk) });
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { width }]}>
       <Touchable
         aria-label={`${name}, ${shop}, ${price}`}
         onPress={() => onOpen(idea)}
       >
-        <IdeaImage idea={idea} style={styles.image} />
+        <IdeaImage idea={idea} style={[styles.image, { aspectRatio }]} />
         <AppText variant="detailStrong" numberOfLines={3} style={styles.name}>
           {name}
         </AppText>
@@ -47,7 +55,7 @@ function IdeaCard({
         </AppText>
         <AppText variant="chip">{price}</AppText>
       </Touchable>
-      <View style={styles.overlay}>
+      <View style={[styles.overlay, { aspectRatio }]}>
         <IconButton
           icon={isOnList ? 'checkmark' : 'add'}
           color={isOnList ? 'onPrimary' : 'text'}
@@ -66,9 +74,10 @@ function IdeaCard({
 export default memo(IdeaCard);
 
 export function IdeaCardSkeleton(): ReactElement {
+  const { width, aspectRatio } = useCardLayout();
   return (
-    <View style={styles.card}>
-      <SkeletonBlock style={styles.image} />
+    <View style={[styles.card, { width }]}>
+      <SkeletonBlock style={[styles.image, { aspectRatio }]} />
       <SkeletonBlock style={styles.nameSkeleton} />
       <SkeletonBlock style={styles.priceSkeleton} />
     </View>
@@ -76,8 +85,8 @@ export function IdeaCardSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { width: '50%', paddingHorizontal: CARD_MARGIN, paddingBottom: 18 },
-  image: { width: '100%', aspectRatio: IMAGE_ASPECT_RATIO },
+  card: { paddingHorizontal: CARD_MARGIN, paddingBottom: 18 },
+  image: { width: '100%' },
   name: { marginTop: 8, marginBottom: 1 },
   // Covers the image from outside the card's button: screen readers skip nested buttons.
   overlay: {
@@ -85,7 +94,6 @@ const styles = StyleSheet.create({
     top: 0,
     left: CARD_MARGIN,
     right: CARD_MARGIN,
-    aspectRatio: IMAGE_ASPECT_RATIO,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',

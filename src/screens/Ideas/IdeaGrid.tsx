@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Skeleton from '../../components/Skeleton';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { GUTTER } from '../../libs/layout';
 import type { Idea } from '../../types/generated';
 import IdeaCard, { CARD_MARGIN, IdeaCardSkeleton } from './IdeaCard';
@@ -27,6 +28,7 @@ export default function IdeaGrid({
   onOpen,
 }: IdeaGridProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const columnCount = useIsLargeText() ? 1 : 2;
   const listRef = useRef<FlatList<Idea>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -34,9 +36,11 @@ export default function IdeaGrid({
 
   return (
     <FlatList
+      // A FlatList cannot change its number of columns while it is mounted.
+      key={columnCount}
       ref={listRef}
       data={ideas}
-      numColumns={2}
+      numColumns={columnCount}
       initialNumToRender={4}
       windowSize={7}
       renderItem={({ item: idea }) => (

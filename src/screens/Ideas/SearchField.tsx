@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import IconButton from '../../components/IconButton';
+import ClearButton from '../../components/ClearButton';
 import TextField from '../../components/TextField';
 import { GUTTER } from '../../libs/layout';
 
@@ -29,10 +29,7 @@ export default function SearchField({
       enterKeyHint="search"
       trailing={
         query !== '' && (
-          <IconButton
-            icon="close-circle"
-            size={20}
-            color="mutedText"
+          <ClearButton
             label={t('ideas.clearSearch')}
             onPress={() => onChange('')}
           />

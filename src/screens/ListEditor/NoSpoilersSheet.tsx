@@ -1,16 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
-import IconBadge from '../../components/IconBadge';
-
-const EXPLANATIONS = [
-  { icon: 'eye-off-outline', key: 'listEditor.noSpoilersYou' },
-  { icon: 'people-outline', key: 'listEditor.noSpoilersGuests' },
-  { icon: 'link-outline', key: 'listEditor.noSpoilersLink' },
-] as const;
+import IconList from '../../components/IconList';
 
 interface NoSpoilersSheetProps {
   isVisible: boolean;
@@ -29,19 +21,13 @@ export default function NoSpoilersSheet({
       onClose={onClose}
       footer={<Button label={t('listEditor.gotIt')} onPress={onClose} />}
     >
-      {EXPLANATIONS.map(({ icon, key }) => (
-        <View key={key} style={styles.row}>
-          <IconBadge icon={icon} />
-          <AppText variant="detail" style={styles.text}>
-            {t(key)}
-          </AppText>
-        </View>
-      ))}
+      <IconList
+        entries={[
+          { icon: 'eye-off-outline', text: t('listEditor.noSpoilersYou') },
+          { icon: 'people-outline', text: t('listEditor.noSpoilersGuests') },
+          { icon: 'link-outline', text: t('listEditor.noSpoilersLink') },
+        ]}
+      />
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
-  text: { flex: 1 },
-});

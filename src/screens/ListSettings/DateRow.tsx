@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import IconButton from '../../components/IconButton';
+import ClearButton from '../../components/ClearButton';
 import SettingsRow from '../../components/SettingsRow';
 import { useDevice } from '../../libs/hooks/useDevice';
 import { useLocale } from '../../libs/hooks/useLocale';
@@ -45,10 +45,7 @@ export default function DateRow({
           />
         </View>
         {date ? (
-          <IconButton
-            icon="close-circle"
-            size={18}
-            color="mutedText"
+          <ClearButton
             label={t('listSettings.clearDate')}
             onPress={() => {
               setIsPicking(false);

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import ChipGroup from '../../components/ChipGroup';
 import ErrorNotice from '../../components/ErrorNotice';
 import FormTextField from '../../components/FormTextField';
+import OccasionPicker from '../../components/OccasionPicker';
 import OptionSheet from '../../components/OptionSheet';
 import Screen from '../../components/Screen';
 import SettingsGroup from '../../components/SettingsGroup';
@@ -15,7 +15,6 @@ import { getLanguageName, LANGUAGE_OPTIONS } from '../../libs/i18n';
 import { getDefaultTheme } from '../../libs/themes';
 import type { ListFormInput } from '../../libs/utils/form.utils';
 import type { GiftList, Occasion } from '../../types/generated';
-import { zOccasion } from '../../types/generated/zod.gen';
 import BankSheet, { BANK_FIELDS } from './BankSheet';
 import DateRow from './DateRow';
 import ManagementRows from './ManagementRows';
@@ -78,7 +77,7 @@ export default function ListForm({
 
   return (
     <Screen
-      title={t(list ? 'listSettings.title' : 'listSettings.createTitle')}
+      title={t(list ? 'listSettings.title' : 'myLists.newList')}
       footer={
         <>
           <ErrorNotice error={saveError} />
@@ -97,15 +96,7 @@ export default function ListForm({
         placeholder={t(`listSettings.titlePlaceholder.${occasion}`)}
         enterKeyHint="done"
       />
-      <ChipGroup
-        label={t('listSettings.occasion')}
-        options={zOccasion.options.map(value => ({
-          value,
-          label: t(`occasion.${value}`),
-        }))}
-        value={occasion}
-        onChange={changeOccasion}
-      />
+      <OccasionPicker value={occasion} onChange={changeOccasion} />
       <ThemePicker
         value={theme}
         onChange={value => setValue('theme', value, AS_USER_EDIT)}

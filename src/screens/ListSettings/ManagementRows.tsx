@@ -76,7 +76,7 @@ export default function ManagementRows({
     <SettingsGroup title={t('listSettings.manage')}>
       <SettingsRow
         icon="people-outline"
-        label={t('listSettings.coManagers')}
+        label={t('coManagers.title')}
         description={t('listSettings.coManagersHint')}
         onPress={() => navigation.navigate('CoManagers', { listId: list.id })}
       />

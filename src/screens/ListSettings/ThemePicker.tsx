@@ -5,6 +5,7 @@ import Field from '../../components/Field';
 import ThemeHero from '../../components/ThemeHero';
 import Touchable from '../../components/Touchable';
 import { useColors } from '../../libs/hooks/useColors';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { RADIUS } from '../../libs/layout';
 import { THEME_NAMES } from '../../libs/themes';
 import type { Theme } from '../../types/generated';
@@ -22,6 +23,7 @@ export default function ThemePicker({
 }: ThemePickerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const label = t('listSettings.theme');
   return (
     <Field label={label}>
@@ -35,6 +37,7 @@ export default function ThemePicker({
             onPress={() => onChange(theme)}
             style={[
               styles.ring,
+              isLargeText && styles.fullWidth,
               {
                 borderColor: theme === value ? colors.text : colors.background,
               },
@@ -69,5 +72,6 @@ const styles = StyleSheet.create({
     borderWidth: RING_WIDTH,
     borderRadius: RADIUS + 2 * RING_WIDTH,
   },
+  fullWidth: { flexBasis: '100%' },
   tile: { flexGrow: 1, borderRadius: RADIUS },
 });

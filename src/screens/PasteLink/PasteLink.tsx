@@ -3,9 +3,10 @@ import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import ClearButton from '../../components/ClearButton';
 import DuplicateNotice from '../../components/DuplicateNotice';
 import FormTextField from '../../components/FormTextField';
-import IconButton from '../../components/IconButton';
+import InfoCard from '../../components/InfoCard';
 import Screen from '../../components/Screen';
 import { useAppForeground } from '../../libs/hooks/useAppForeground';
 import { useDevice } from '../../libs/hooks/useDevice';
@@ -13,7 +14,6 @@ import { linkFormSchema } from '../../libs/utils/form.utils';
 import { extractUrl } from '../../libs/utils/url.utils';
 import { ignoreError } from '../../services/error.service';
 import type { ScreenProps } from '../../types/navigation';
-import ShareTip from './ShareTip';
 
 export default function PasteLink({
   navigation,
@@ -73,18 +73,16 @@ export default function PasteLink({
         onSubmitEditing={() => submitLink()}
         trailing={
           linkText !== '' && (
-            <IconButton
-              icon="close-circle"
-              size={20}
-              color="mutedText"
-              label={t('pasteLink.clear')}
-              onPress={clearLink}
-            />
+            <ClearButton label={t('pasteLink.clear')} onPress={clearLink} />
           )
         }
       />
       <DuplicateNotice listId={listId} linkText={linkText} />
-      <ShareTip />
+      <InfoCard
+        icon="share-outline"
+        title={t('pasteLink.tipTitle')}
+        message={t('pasteLink.tipMessage')}
+      />
     </Screen>
   );
 }

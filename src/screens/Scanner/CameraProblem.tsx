@@ -28,7 +28,7 @@ export default function CameraProblem({
       >
         {isDenied && (
           <Button
-            label={t('scanner.openSettings')}
+            label={t('common.openSettings')}
             onPress={() => permissions.openSettings().catch(showErrorToast)}
           />
         )}

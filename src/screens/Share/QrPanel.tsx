@@ -5,9 +5,9 @@ import Chip from '../../components/Chip';
 import { useAction } from '../../libs/hooks/useAction';
 import { useApi } from '../../libs/hooks/useApi';
 import { useColors } from '../../libs/hooks/useColors';
-import { useConfirmation } from '../../libs/hooks/useConfirmation';
 import { useDevice } from '../../libs/hooks/useDevice';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
+import { useSettingsPrompt } from '../../libs/hooks/useSettingsPrompt';
 import { useToast } from '../../libs/hooks/useToast';
 import { GUTTER, RADIUS } from '../../libs/layout';
 import QrCode, { type QrCodeHandle } from './QrCode';
@@ -24,29 +24,21 @@ export default function QrPanel({
   const { t } = useTranslation();
   const colors = useColors();
   const api = useApi();
-  const { photos, permissions, sharing } = useDevice();
-  const requestConfirmation = useConfirmation();
+  const { photos, sharing } = useDevice();
+  const offerSettings = useSettingsPrompt();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const qrCode = useRef<QrCodeHandle>(null);
-
-  async function offerSettings(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('share.photosDeniedTitle'),
-      message: t('share.photosDeniedMessage'),
-      confirmLabel: t('share.openSettings'),
-    });
-    if (isConfirmed) {
-      await permissions.openSettings();
-    }
-  }
 
   async function saveImage(): Promise<void> {
     const pngBase64 = await qrCode.current!.exportImage();
     if ((await photos.saveToLibrary(pngBase64)) === 'saved') {
       showToast({ message: t('share.imageSaved') });
     } else {
-      await offerSettings();
+      await offerSettings(
+        t('share.photosDeniedTitle'),
+        t('share.photosDeniedMessage'),
+      );
     }
   }
 

@@ -4,9 +4,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
-import ChipGroup from '../../components/ChipGroup';
 import ErrorNotice from '../../components/ErrorNotice';
 import FormTextField from '../../components/FormTextField';
+import OccasionPicker from '../../components/OccasionPicker';
 import { useAction } from '../../libs/hooks/useAction';
 import { useListActions } from '../../libs/hooks/useListActions';
 import { useLocale } from '../../libs/hooks/useLocale';
@@ -18,7 +18,6 @@ import {
   type ListFormOutput,
 } from '../../libs/utils/form.utils';
 import { createId } from '../../libs/utils/id.utils';
-import { zOccasion } from '../../types/generated/zod.gen';
 
 interface NewListSheetProps {
   isVisible: boolean;
@@ -98,15 +97,7 @@ export default function NewListSheet({
         autoComplete="off"
         enterKeyHint="done"
       />
-      <ChipGroup
-        label={t('listSettings.occasion')}
-        options={zOccasion.options.map(value => ({
-          value,
-          label: t(`occasion.${value}`),
-        }))}
-        value={occasion.value}
-        onChange={occasion.onChange}
-      />
+      <OccasionPicker value={occasion.value} onChange={occasion.onChange} />
     </BottomSheet>
   );
 }

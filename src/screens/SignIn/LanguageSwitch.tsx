@@ -15,7 +15,7 @@ export default function LanguageSwitch(): ReactElement {
   return (
     <View
       role="radiogroup"
-      aria-label={t('signIn.language')}
+      aria-label={t('account.language')}
       style={styles.row}
     >
       {LANGUAGE_OPTIONS.map(({ value, label }) => (

@@ -72,3 +72,12 @@ test('prefills the address after the session has expired', async () => {
   await screen.findByText(/Your changes are kept/);
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue(user.email);
 });
+
+test.each([
+  ['an invite', 'oskastund://invites/token', /open your invitation/],
+  ['a shared gift', 'oskastund://share?text=Vase', /the gift you shared/],
+])('says that %s is waiting', async (_, url, expectedText) => {
+  const { device } = await renderSignIn();
+  await act(async () => device.openLink(url));
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});

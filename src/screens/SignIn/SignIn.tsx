@@ -20,6 +20,7 @@ import { emailFormSchema } from '../../libs/utils/form.utils';
 import type { ScreenProps } from '../../types/navigation';
 import LanguageSwitch from './LanguageSwitch';
 import SignInHero from './SignInHero';
+import WaitingLinkNotice from './WaitingLinkNotice';
 
 /** The height of the field's error and the button, which stay above the keyboard. */
 const BELOW_FIELD_HEIGHT = 124;
@@ -69,6 +70,7 @@ export default function SignIn({
               {t('signIn.message')}
             </AppText>
           </View>
+          <WaitingLinkNotice />
           {expiredEmail ? <Notice message={t('signIn.expired')} /> : null}
           {isOffline ? (
             <Notice
