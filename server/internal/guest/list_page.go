@@ -3,7 +3,6 @@ package guest
 import (
 	"html/template"
 	"slices"
-	"strings"
 
 	"oskastund/server/internal/model"
 )
@@ -28,7 +27,7 @@ type listPage struct {
 	IsArchived      bool
 	IsMemberView    bool
 	IsFullyReserved bool
-	Cards           template.HTML
+	Cards           []template.HTML
 	personalization
 }
 
@@ -42,7 +41,7 @@ type personalization struct {
 
 type renderedCard struct {
 	view cardView
-	html string
+	html template.HTML
 }
 
 // renderedList is one content version of a list in one language. It is immutable, and holds no guest's state.
@@ -68,11 +67,9 @@ func renderList(key listKey, list model.GuestList, publicURL string, previous *r
 	if err != nil {
 		return nil, err
 	}
-	html, err := renderTemplate(key.language, "list", sharedPage)
-	if err != nil {
+	if rendered.gzipPage, err = renderGzipTemplate(key.language, "list", sharedPage); err != nil {
 		return nil, err
 	}
-	rendered.gzipPage = compressGzip(html)
 	return rendered, nil
 }
 
@@ -103,7 +100,7 @@ func renderCards(key listKey, list model.GuestList, previous *renderedList) ([]r
 		if err != nil {
 			return nil, err
 		}
-		cards[index] = renderedCard{view: view, html: string(html)}
+		cards[index] = renderedCard{view: view, html: template.HTML(html)}
 	}
 	return cards, nil
 }
@@ -130,7 +127,7 @@ func newListPage(key listKey, list model.GiftList, publicURL string) listPage {
 // buildPage renders only the cards on which the guest holds reservations.
 func (l *renderedList) buildPage(personal personalization) (listPage, error) {
 	reservationsByItemID := personal.Own.groupByItemID()
-	cards := make([]string, len(l.cards))
+	cards := make([]template.HTML, len(l.cards))
 	for index, card := range l.cards {
 		cards[index] = card.html
 		if reservations := reservationsByItemID[card.view.ID]; reservations != nil {
@@ -138,11 +135,11 @@ func (l *renderedList) buildPage(personal personalization) (listPage, error) {
 			if err != nil {
 				return listPage{}, err
 			}
-			cards[index] = string(html)
+			cards[index] = template.HTML(html)
 		}
 	}
 	data := l.basePage
-	data.Cards, data.personalization = template.HTML(strings.Join(cards, "")), personal
+	data.Cards, data.personalization = cards, personal
 	if personal.IsCancelled {
 		data.Toast = translate(data.Language, "own.cancelled")
 	}

@@ -22,7 +22,7 @@ type reserveInput struct {
 // parseReserveInput supplies a new reservationId and a quantity of 1 when values lacks them.
 func parseReserveInput(values url.Values) reserveInput {
 	input := reserveInput{
-		ItemID:        values.Get("itemId"),
+		ItemID:        model.NormalizeID(values.Get("itemId")),
 		ReservationID: values.Get("reservationId"),
 		GuestName:     values.Get("guestName"),
 		Quantity:      cmp.Or(strings.TrimSpace(values.Get("quantity")), "1"),

@@ -2,6 +2,7 @@ package guest
 
 import (
 	"bytes"
+	"io"
 	"net/http"
 	"strconv"
 	"strings"
@@ -21,13 +22,13 @@ type pageData interface {
 
 // writePage renders the template called name. It writes nothing when that fails.
 func writePage(w http.ResponseWriter, r *http.Request, status int, name string, data pageData) error {
-	body, err := renderTemplate(data.getLanguage(), name, data)
+	isCompressed, render := acceptsGzip(r), renderTemplate
+	if isCompressed {
+		render = renderGzipTemplate
+	}
+	body, err := render(data.getLanguage(), name, data)
 	if err != nil {
 		return err
-	}
-	isCompressed := acceptsGzip(r)
-	if isCompressed {
-		body = compressGzip(body)
 	}
 	writeHTML(w, r, status, body, isCompressed)
 	return nil
@@ -73,13 +74,15 @@ func acceptsGzip(r *http.Request) bool {
 	return false
 }
 
-func compressGzip(content []byte) []byte {
+// encodeGzip returns what write writes, compressed.
+func encodeGzip(write func(io.Writer) error) ([]byte, error) {
 	writer := gzipWriters.Get().(*gzip.Writer)
 	defer gzipWriters.Put(writer)
 	var output bytes.Buffer
 	writer.Reset(&output)
-	// Writing to a bytes.Buffer cannot fail.
-	_, _ = writer.Write(content)
-	_ = writer.Close()
-	return output.Bytes()
+	if err := write(writer); err != nil {
+		return nil, err
+	}
+	err := writer.Close()
+	return output.Bytes(), err
 }

@@ -4,6 +4,7 @@ import (
 	"crypto/sha256"
 	"embed"
 	"encoding/hex"
+	"io"
 	"io/fs"
 	"net/http"
 	"path"
@@ -63,7 +64,7 @@ func mustLoadStaticFiles() map[string]staticFile {
 			extension := path.Ext(filePath)
 			file := staticFile{contentType: staticContentTypes[extension], content: mustReadFile(source, filePath)}
 			if extension == ".js" || extension == ".svg" {
-				file.gzipContent = compressGzip(file.content)
+				file.gzipContent = mustCompress(file.content)
 			}
 			if file.contentType != "" {
 				files[path.Base(filePath)] = file
@@ -71,6 +72,17 @@ func mustLoadStaticFiles() map[string]staticFile {
 		}
 	}
 	return files
+}
+
+func mustCompress(content []byte) []byte {
+	compressed, err := encodeGzip(func(writer io.Writer) error {
+		_, err := writer.Write(content)
+		return err
+	})
+	if err != nil {
+		panic(err)
+	}
+	return compressed
 }
 
 func computeStaticVersion() string {

@@ -3,8 +3,8 @@ package guest
 import (
 	"bytes"
 	"embed"
-	"fmt"
 	"html/template"
+	"io"
 	"strings"
 
 	"oskastund/server/internal/locale"
@@ -46,8 +46,11 @@ func buildTemplateFunctions(language model.Locale) template.FuncMap {
 
 func renderTemplate(language model.Locale, name string, data any) ([]byte, error) {
 	var output bytes.Buffer
-	if err := templates[language].ExecuteTemplate(&output, name, data); err != nil {
-		return nil, fmt.Errorf("render template %q: %w", name, err)
-	}
-	return output.Bytes(), nil
+	err := templates[language].ExecuteTemplate(&output, name, data)
+	return output.Bytes(), err
+}
+
+// renderGzipTemplate compresses while it renders, so a long list is never in memory uncompressed.
+func renderGzipTemplate(language model.Locale, name string, data any) ([]byte, error) {
+	return encodeGzip(func(writer io.Writer) error { return templates[language].ExecuteTemplate(writer, name, data) })
 }

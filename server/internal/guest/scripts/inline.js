@@ -6,5 +6,5 @@
     showHeading,
     showHeading,
   );
-  setTimeout(showHeading, 1500);
+  setTimeout(showHeading, 3000);
 }

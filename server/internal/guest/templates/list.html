@@ -20,7 +20,7 @@
 <h2 class="visually-hidden">{{t "list.gifts"}}</h2>
 {{if .Cards}}
 {{template "filters" .}}
-<ul id="cards" data-append-only>{{.Cards}}</ul>
+<ul id="cards" data-append-only>{{range .Cards}}{{.}}{{end}}</ul>
 <section class="notice" id="no-match">{{icon "search"}}<h3>{{t "filter.noMatchTitle"}}</h3><p>{{t "filter.noMatchText"}}</p></section>
 {{else}}
 <section class="notice" id="empty">{{icon "gift"}}<h3>{{t "list.emptyTitle"}}</h3><p>{{t "list.emptyText"}}</p></section>
