@@ -111,6 +111,18 @@ test('a missing name gets its error and keeps the message', async ({
   await expect(page.getByLabel('Message')).toHaveValue('Til hamingju!');
 });
 
+test('typing clears the field error', async ({ page, owner }) => {
+  const { list, item } = await createListWithItem(owner);
+  await page.goto(list.shareUrl);
+  await getCard(page, item).getByRole('button').click();
+  await getConfirmButton(page).click();
+  await expect(page.getByText('Enter your name.')).toBeVisible();
+
+  await page.getByLabel('Your name').fill('Sigrún');
+
+  await expect(page.getByText('Enter your name.')).toBeHidden();
+});
+
 test('a double tap on Reserve makes one reservation', async ({
   page,
   owner,

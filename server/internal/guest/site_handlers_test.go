@@ -26,9 +26,9 @@ func TestInviteLandingPageExplainsEachFinalStatus(t *testing.T) {
 	server := startServer(t)
 	list, db := server.createList(model.GiftList{}), storetest.Connect(t, storetest.GetSharedURL(t))
 	for assignment, expected := range map[string]string{
-		"status = 'accepted'":       "This invite has been accepted",
-		"status = 'revoked'":        "This invite was withdrawn",
-		"expires_at = '2020-01-01'": "This invite has expired",
+		"status = 'accepted'":       "This invitation has been accepted",
+		"status = 'revoked'":        "This invitation was withdrawn",
+		"expires_at = '2020-01-01'": "This invitation has expired",
 	} {
 		invite := storetest.CreateInvite(t, server.store, list, storetest.NewEmail())
 		db.MustExec(`UPDATE invites SET `+assignment+` WHERE id = ?`, invite.ID)
@@ -42,7 +42,7 @@ func TestInviteLandingPageExplainsEachFinalStatus(t *testing.T) {
 
 func TestUnknownAddressGetsHTMLPage(t *testing.T) {
 	visitor := startServer(t).openBrowser()
-	for path, expected := range map[string]string{"/unknown": "Page not found", "/invites/unknown": "We can't find this invite"} {
+	for path, expected := range map[string]string{"/unknown": "Page not found", "/invites/unknown": "We can't find this invitation"} {
 		page := visitor.get(path)
 
 		assertStatus(t, page, http.StatusNotFound)

@@ -26,6 +26,7 @@ function stepQuantity(button) {
   const input = document.getElementById('quantity');
   const quantity = Number(input.value) + Number(button.dataset.step);
   input.value = Math.max(1, Math.min(quantity, Number(input.max)));
+  clearFieldError(input);
 }
 
 /** Keeps the filter in the URL for reloads and Back, and drops the parameters of a finished action. */
@@ -46,6 +47,13 @@ document.addEventListener('click', ({ target }) => {
     stepQuantity(button);
   }
 });
+
+function clearFieldError(input) {
+  input.removeAttribute('aria-invalid');
+  input.closest('.field')?.querySelector('.field-error')?.remove();
+}
+
+document.addEventListener('input', ({ target }) => clearFieldError(target));
 
 document.addEventListener('change', ({ target }) => {
   if (target.id === 'reveal-password') {
