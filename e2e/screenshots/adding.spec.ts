@@ -50,8 +50,17 @@ test('by link', async ({ page, backend, controls, capture, t }) => {
 });
 
 test('by barcode', async ({ app, controls, capture, t }) => {
-  await app.simulate('setCameraPermission', 'denied');
+  await app.simulate('setCameraPermission', 'unavailable');
   await controls.press(t('addItem.scan.title'));
+  await controls.waitForText(t('scanner.unavailable.title'));
+  await capture('scanner-unavailable');
+
+  await app.simulate('setCameraPermission', 'denied');
+  await controls.press(
+    t('common.back'),
+    t('listEditor.addGift'),
+    t('addItem.scan.title'),
+  );
   await controls.waitForText(t('scanner.denied.title'));
   await capture('scanner-denied');
 
@@ -68,7 +77,7 @@ test('by barcode', async ({ app, controls, capture, t }) => {
   await controls.waitForText(t('itemForm.notices.barcodeNotFound'));
   await capture('item-form-unknown-barcode');
 
-  await controls.fillField(t('itemForm.price'), '12,5');
+  await controls.fillField(t('itemForm.price'), '€20');
   await controls.press(t('common.save'));
   await capture('item-form-field-errors');
 });

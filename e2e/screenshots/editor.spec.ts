@@ -35,6 +35,20 @@ test('with gifts', async ({ app, page, owner, controls, capture, t }) => {
   await capture('editor-rejected-edit');
 });
 
+test('rejected edits', async ({ app, page, owner, controls, capture, t }) => {
+  const list = await seedExtremeList(owner);
+  await app.signIn(owner.email);
+  await controls.press(list.title);
+  await app.setAirplaneMode(true);
+  for (const { id, name } of list.items) {
+    await page.getByRole('switch', { name }).click();
+    await owner.deleteItem(list.id, id);
+  }
+  await app.setAirplaneMode(false);
+  await controls.press(t('rejectedEdits.show'));
+  await capture('editor-rejected-edits');
+});
+
 test('long texts', async ({ app, owner, controls, capture, t }) => {
   const list = await seedExtremeList(owner);
   await app.signIn(owner.email);

@@ -37,14 +37,11 @@ test('reserving', async ({
   const name = messages['card.reserve'];
   const confirmButton = page.getByRole('dialog').getByRole('button', { name });
   await page.goto(`${list.shareUrl}?lang=${language}`);
-  await controls.scrollToEnd();
-  await capture('guest-end');
-
   await getCard(page, wineGlass).getByRole('button', { name }).click();
+  await capture('guest-dialog');
   await confirmButton.click();
   await capture('guest-dialog-field-error');
   await controls.fillField(messages['reserve.name'], 'Sigrún');
-  await capture('guest-dialog');
   await confirmButton.click();
   await controls.waitForText(messages['confirmation.title']);
   await capture('guest-confirmation');
@@ -91,7 +88,9 @@ test('password', async ({
   });
   async function submitWrongPassword(): Promise<void> {
     const pageLoad = page.waitForEvent('load');
-    await page.getByLabel(messages['gate.password']).fill('wrong');
+    await page
+      .getByLabel(messages['gate.password'], { exact: true })
+      .fill('wrong');
     await controls.press(messages['gate.submit']);
     await pageLoad;
   }
@@ -121,6 +120,7 @@ test('other pages', async ({
     privacy: '/privacy',
     'unknown-link': '/l/unknown',
     invite: invite.path,
+    'unknown-invite': '/invites/unknown',
   };
   for (const [name, path] of Object.entries(paths)) {
     await page.goto(`${backend.url}${path}?lang=${language}`);

@@ -24,10 +24,12 @@ test('ideas', async ({ app, page, owner, controls, capture, t }) => {
 
   await page.unrouteAll();
   await controls.press(t('common.retry'));
-  await controls.waitForText(name);
-  await capture('ideas');
   await controls.press(t('ideas.addLabel', { name }));
+  await page.getByRole('status').waitFor();
   await capture('ideas-added');
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await capture('ideas');
+
   await controls.press(t('ideas.onListLabel', { name }));
   await capture('ideas-details');
   await controls.closeSheet();

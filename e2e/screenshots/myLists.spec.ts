@@ -12,7 +12,9 @@ test('without lists', async ({ app, page, owner, controls, capture, t }) => {
   await capture('my-lists-error');
 
   await app.setAirplaneMode(true);
+  await page.unroute('**/lists');
   await controls.press(t('common.retry'));
+  await controls.waitForText(t('common.offlineHint'));
   await capture('my-lists-offline');
 
   await app.setAirplaneMode(false);

@@ -35,3 +35,16 @@ test('code', async ({ app, owner, controls, capture, t }) => {
   await controls.waitForText(t('errors.invalid_code'));
   await capture('sign-in-code-wrong');
 });
+
+test('expired session', async ({ app, page, owner, controls, capture, t }) => {
+  await app.signIn(owner.email);
+  await page.route('**/lists', route =>
+    route.fulfill({
+      status: 401,
+      json: { code: 'unauthorized', message: 'Simulated expiry.' },
+    }),
+  );
+  await app.open();
+  await controls.waitForText(t('signIn.expired'));
+  await capture('sign-in-expired');
+});

@@ -8,6 +8,13 @@ import {
   type TextVariant,
 } from '../libs/typography';
 
+/** Headings are large already. At the full scale their words would break on a narrow phone. */
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  section: 1.6,
+  header: 1.3,
+};
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -24,7 +31,7 @@ export default function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import type { ColorName } from '../libs/colors';
 import { useColors } from '../libs/hooks/useColors';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { CONTROL_HEIGHT, RADIUS } from '../libs/layout';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
@@ -48,6 +49,7 @@ export default function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, label: labelColor } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -63,7 +65,9 @@ export default function Button({
       ]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} size={20} color={labelColor} />}
+        {icon && !isLargeText && (
+          <Icon name={icon} size={20} color={labelColor} />
+        )}
         <AppText
           variant="bodyStrong"
           color={labelColor}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { PILL_RADIUS } from '../libs/layout';
 import AppText from './AppText';
 import Illustration, { type IllustrationName } from './Illustration';
@@ -24,9 +25,10 @@ export default function EmptyState({
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const diameter = height < SHORT_WINDOW_HEIGHT ? 104 : 160;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isLargeText && styles.inset]}>
       <View
         style={[
           styles.circle,
@@ -60,10 +62,10 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 20,
     paddingTop: 16,
     paddingBottom: 32,
   },
+  inset: { paddingHorizontal: 20 },
   circle: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -33,13 +33,7 @@ export default function Header({
       </View>
       <View style={styles.title}>
         {title ? (
-          <AppText
-            role="heading"
-            variant="header"
-            isCentered
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
+          <AppText role="heading" variant="header" isCentered numberOfLines={1}>
             {title}
           </AppText>
         ) : null}

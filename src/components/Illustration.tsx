@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import type { ImageStyle, StyleProp } from 'react-native';
 
@@ -9,7 +10,6 @@ const SOURCES = {
   teddyBear: require('../../assets/imgs/illustrations/teddyBear.png'),
   camera: require('../../assets/imgs/illustrations/camera.png'),
   envelope: require('../../assets/imgs/illustrations/envelope.png'),
-  link: require('../../assets/imgs/illustrations/link.png'),
   magnifier: require('../../assets/imgs/illustrations/magnifier.png'),
   offline: require('../../assets/imgs/illustrations/offline.png'),
   warning: require('../../assets/imgs/illustrations/warning.png'),
@@ -22,18 +22,18 @@ const SOURCES = {
 
 export type IllustrationName = keyof typeof SOURCES;
 
-type Props = {
+interface IllustrationProps {
   name: IllustrationName;
   size?: number;
   style?: StyleProp<ImageStyle>;
-};
+}
 
 /** A decorative picture, hidden from screen readers. */
 export default function Illustration({
   name,
   size = 96,
   style,
-}: Props): React.JSX.Element {
+}: IllustrationProps): ReactElement {
   return (
     <Image
       aria-hidden

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { RADIUS } from '../libs/layout';
 import { THEMES } from '../libs/themes';
 import {
@@ -34,6 +35,7 @@ export default function ListPicker({
 }: ListPickerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.rows}>
       {sortByEventDate(lists).map(list => {
@@ -47,17 +49,19 @@ export default function ListPicker({
             onPress={() => onSelect(list)}
             style={[styles.row, { backgroundColor: colors.surface }]}
           >
-            <View
-              style={[
-                styles.tile,
-                { backgroundColor: THEMES[list.theme].heroColor },
-              ]}
-            >
-              <Illustration
-                name={OCCASION_ILLUSTRATIONS[list.occasion]}
-                size={32}
-              />
-            </View>
+            {!isLargeText && (
+              <View
+                style={[
+                  styles.tile,
+                  { backgroundColor: THEMES[list.theme].heroColor },
+                ]}
+              >
+                <Illustration
+                  name={OCCASION_ILLUSTRATIONS[list.occasion]}
+                  size={32}
+                />
+              </View>
+            )}
             <View style={styles.text}>
               <AppText variant="bodyStrong" numberOfLines={2}>
                 {list.title}

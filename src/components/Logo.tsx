@@ -1,9 +1,12 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import LogoSvg from '../../assets/imgs/logo.svg';
 
-type Props = { size?: number };
+interface LogoProps {
+  size?: number;
+}
 
-export default function Logo({ size = 28 }: Props): React.JSX.Element {
+export default function Logo({ size = 28 }: LogoProps): ReactElement {
   return (
     <View aria-hidden>
       <LogoSvg width={size} height={size} />

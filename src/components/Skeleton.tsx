@@ -1,6 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,7 +14,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useColors } from '../libs/hooks/useColors';
-import { RADIUS } from '../libs/layout';
+import { PILL_RADIUS, RADIUS } from '../libs/layout';
 
 interface SkeletonProps {
   style?: StyleProp<ViewStyle>;
@@ -49,6 +55,22 @@ export function SkeletonBlock({
   );
 }
 
+/** In place of a line of text. */
+export function SkeletonLine({
+  width,
+}: {
+  width: DimensionValue;
+}): ReactElement {
+  return <SkeletonBlock style={[styles.line, { width }]} />;
+}
+
+/** In place of an `Avatar` or an `IconBadge`. */
+export function SkeletonBadge(): ReactElement {
+  return <SkeletonBlock style={styles.badge} />;
+}
+
 const styles = StyleSheet.create({
   block: { borderRadius: RADIUS },
+  line: { height: 14 },
+  badge: { width: 44, height: 44, borderRadius: PILL_RADIUS },
 });

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import {
@@ -6,6 +7,7 @@ import {
   SIDE_WIDTH_RATIO,
 } from '../libs/ornaments';
 import { THEMES } from '../libs/themes';
+import { fonts } from '../libs/typography';
 import type { Theme } from '../types/generated';
 import ThemeOrnaments from './ThemeOrnaments';
 
@@ -23,16 +25,16 @@ const MAX_TITLE_LINES: Partial<Record<Variant, number>> = {
   linkCard: 4,
 };
 
-/** Titles are large already, so they follow the system text size only this far. */
-const MAX_TITLE_FONT_MULTIPLIER = 1.5;
+/** The text has to fit between the ornaments, so it follows the system text size only this far. */
+const MAX_FONT_MULTIPLIER = 1.5;
 
-type Props = {
+interface ThemeHeroProps {
   theme: Theme;
   title: string;
   subtitle?: string;
   variant?: Variant;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 /** A list's title on its theme's artwork. The height grows with the text. */
 export default function ThemeHero({
@@ -41,7 +43,7 @@ export default function ThemeHero({
   subtitle,
   variant = 'card',
   style,
-}: Props): React.JSX.Element {
+}: ThemeHeroProps): ReactElement {
   const { heroColor, heroTextColor, headingFont } = THEMES[theme];
   const { minHeight, ornamentScale, titleSize, padding } = VARIANTS[variant];
   // The link card previews an image: its proportions and text size are fixed.
@@ -70,7 +72,7 @@ export default function ThemeHero({
         <Text
           accessibilityRole={variant === 'header' ? 'header' : undefined}
           allowFontScaling={!isLinkCard}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_MULTIPLIER}
+          maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
           numberOfLines={MAX_TITLE_LINES[variant]}
           adjustsFontSizeToFit={variant in MAX_TITLE_LINES}
           style={[
@@ -88,6 +90,7 @@ export default function ThemeHero({
         {subtitle ? (
           <Text
             allowFontScaling={!isLinkCard}
+            maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
             style={[styles.subtitle, { color: heroTextColor }]}
           >
             {subtitle}
@@ -125,7 +128,7 @@ const styles = StyleSheet.create({
   },
   subtitle: {
     marginTop: 2,
-    fontFamily: 'Inter-Regular',
+    fontFamily: fonts.regular,
     fontSize: 13,
     lineHeight: 18,
     letterSpacing: 0.2,

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ClassicBand from '../../assets/themes/classic-band.svg';
 import ElegantLeft from '../../assets/themes/elegant-left.svg';
@@ -24,14 +24,14 @@ const LAYER_COMPONENTS = {
   'playful-right': PlayfulRight,
 };
 
-type Props = {
+interface ThemeOrnamentsProps {
   theme: Theme;
   /** Points per ornament unit. */
   scale: number;
-};
+}
 
 /** Fills its parent with the theme's ornaments. */
-function ThemeOrnaments({ theme, scale }: Props): React.JSX.Element {
+function ThemeOrnaments({ theme, scale }: ThemeOrnamentsProps): ReactElement {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const sideWidth = size.width * SIDE_WIDTH_RATIO;
   const tiles =

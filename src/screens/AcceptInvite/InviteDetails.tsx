@@ -3,13 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import IconList from '../../components/IconList';
-import Skeleton, { SkeletonBlock } from '../../components/Skeleton';
+import Skeleton, {
+  SkeletonBadge,
+  SkeletonBlock,
+  SkeletonLine,
+} from '../../components/Skeleton';
 import ThemeHero from '../../components/ThemeHero';
-import { GUTTER } from '../../libs/layout';
+import { RADIUS } from '../../libs/layout';
 import { formatListSubtitle } from '../../libs/utils/listSummary.utils';
 import type { ReceivedInvite } from '../../types/generated';
 
 const HERO_HEIGHT = 168;
+const SKELETON_LINE_WIDTHS = ['70%', '55%', '65%'] as const;
 
 export default function InviteDetails({
   invite,
@@ -44,14 +49,19 @@ export function InviteSkeleton(): ReactElement {
     <Skeleton style={styles.content}>
       <SkeletonBlock style={styles.hero} />
       <SkeletonBlock style={styles.skeletonHeading} />
-      <SkeletonBlock style={styles.skeletonList} />
+      {SKELETON_LINE_WIDTHS.map(width => (
+        <View key={width} style={styles.skeletonRow}>
+          <SkeletonBadge />
+          <SkeletonLine width={width} />
+        </View>
+      ))}
     </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: 20 },
-  hero: { minHeight: HERO_HEIGHT, borderRadius: GUTTER },
-  skeletonHeading: { width: '80%', height: 52 },
-  skeletonList: { height: 160 },
+  hero: { minHeight: HERO_HEIGHT, borderRadius: RADIUS },
+  skeletonHeading: { width: '80%', height: 24 },
+  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: 14 },
 });

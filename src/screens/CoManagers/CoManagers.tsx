@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import ErrorState from '../../components/ErrorState';
@@ -9,7 +9,7 @@ import ListUnavailable from '../../components/ListUnavailable';
 import Notice from '../../components/Notice';
 import PullToRefresh from '../../components/PullToRefresh';
 import Screen from '../../components/Screen';
-import Skeleton, { SkeletonBlock } from '../../components/Skeleton';
+import Skeleton, { SkeletonLine } from '../../components/Skeleton';
 import { useList } from '../../libs/hooks/useList';
 import type { ScreenProps } from '../../types/navigation';
 import Introduction from './Introduction';
@@ -17,7 +17,7 @@ import InviteRow from './InviteRow';
 import InviteSheet from './InviteSheet';
 import LeaveListRow from './LeaveListRow';
 import MemberRow from './MemberRow';
-import { PERSON_ROW_HEIGHT } from './PersonRow';
+import { PersonRowSkeleton } from './PersonRow';
 import { useMembers } from './useMembers';
 
 const MAX_CO_MANAGERS = 5;
@@ -42,9 +42,12 @@ export default function CoManagers({
           <ErrorState error={error} onRetry={reload} />
         ) : (
           <Skeleton style={styles.skeleton}>
-            <SkeletonBlock style={styles.skeletonIntroduction} />
-            <SkeletonBlock style={styles.skeletonRow} />
-            <SkeletonBlock style={styles.skeletonRow} />
+            <View style={styles.skeletonIntroduction}>
+              <SkeletonLine width="95%" />
+              <SkeletonLine width="60%" />
+            </View>
+            <PersonRowSkeleton />
+            <PersonRowSkeleton />
           </Skeleton>
         )}
       </Screen>
@@ -115,6 +118,5 @@ export default function CoManagers({
 
 const styles = StyleSheet.create({
   skeleton: { gap: 6 },
-  skeletonIntroduction: { height: 64, marginBottom: 34 },
-  skeletonRow: { height: PERSON_ROW_HEIGHT },
+  skeletonIntroduction: { gap: 8, marginBottom: 34 },
 });

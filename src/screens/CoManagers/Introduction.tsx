@@ -34,5 +34,5 @@ export default function Introduction({
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: 6, padding: GUTTER },
+  introduction: { alignItems: 'center', gap: 6, paddingVertical: GUTTER },
 });

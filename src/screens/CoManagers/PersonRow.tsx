@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import { SkeletonBadge, SkeletonLine } from '../../components/Skeleton';
 import { useColors } from '../../libs/hooks/useColors';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { RADIUS, TOUCH_TARGET } from '../../libs/layout';
-
-export const PERSON_ROW_HEIGHT = 68;
 
 interface PersonRowProps {
   badge: ReactElement;
@@ -25,9 +25,10 @@ export default function PersonRow({
   action,
 }: PersonRowProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
-      {badge}
+      {!isLargeText && badge}
       <View accessible style={styles.text}>
         <AppText
           variant="detailStrong"
@@ -59,16 +60,31 @@ export default function PersonRow({
   );
 }
 
+export function PersonRowSkeleton(): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.row, { backgroundColor: colors.surface }]}>
+      <SkeletonBadge />
+      <View style={[styles.text, styles.skeletonLines]}>
+        <SkeletonLine width="70%" />
+        <SkeletonLine width="35%" />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
-    minHeight: PERSON_ROW_HEIGHT,
+    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 12,
     paddingLeft: 12,
     paddingRight: 4,
     paddingVertical: 10,
     borderRadius: RADIUS,
   },
-  text: { flex: 1, marginLeft: 12, marginRight: 8 },
+  text: { flex: 1 },
+  skeletonLines: { gap: 8 },
   spinner: { width: TOUCH_TARGET },
 });

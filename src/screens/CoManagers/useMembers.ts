@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useState } from 'react';
 import { useApi } from '../../libs/hooks/useApi';
+import { useAppActivation } from '../../libs/hooks/useAppActivation';
 import { useRemoteData, type RemoteData } from '../../libs/hooks/useRemoteData';
 import type { MemberCollection } from '../../types/generated';
 
@@ -23,14 +23,7 @@ export function useMembers(listId: string): Members {
     setIsRefreshing(false);
   }
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        reload();
-      }
-    });
-    return () => subscription.remove();
-  }, [reload]);
+  useAppActivation(reload);
 
   function pullToRefresh(): void {
     setIsRefreshing(true);

@@ -22,6 +22,8 @@ import type { ItemFormState } from './useItemForm';
 
 /** With large text, the price and the quantity each get a row. */
 const MIN_COLUMN_WIDTH = 130;
+/** A longer name, as shops' pages often give, wraps so that all of it can be read. */
+const MAX_SINGLE_LINE_NAME_LENGTH = 30;
 
 interface ItemFieldsProps {
   itemForm: ItemFormState;
@@ -46,6 +48,7 @@ export default function ItemFields({
     control,
     name: ['imageKey', 'priceIsk', 'url'],
   });
+  const hasLongName = (item.name ?? '').length > MAX_SINGLE_LINE_NAME_LENGTH;
   const price = parsePrice(priceText);
   const url = itemFormSchema.shape.url.safeParse(linkText).data;
   const estimateHint =
@@ -67,6 +70,8 @@ export default function ItemFields({
         name="name"
         label={t('itemForm.name')}
         placeholder={t('itemForm.namePlaceholder')}
+        multiline={hasLongName}
+        inputStyle={hasLongName && styles.longName}
         autoFocus={isNameFocused}
         autoComplete="off"
         enterKeyHint="next"
@@ -160,6 +165,7 @@ export default function ItemFields({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  longName: { minHeight: 68 },
   barcode: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   barcodeText: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import ItemImage from '../../components/ItemImage';
 import Touchable, { type TouchableProps } from '../../components/Touchable';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { formatPrice } from '../../libs/utils/price.utils';
 import type { ListItem } from '../../types/list';
 
@@ -17,6 +18,7 @@ export default function ItemDetails({
   ...touchableProps
 }: ItemDetailsProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { name, shop, priceIsk, quantity } = item;
   const amount = priceIsk === null ? null : formatPrice(priceIsk);
   const price =
@@ -35,10 +37,10 @@ export default function ItemDetails({
       aria-label={labelParts.filter(Boolean).join(', ')}
       delayLongPress={300}
       {...touchableProps}
-      style={styles.details}
+      style={[styles.details, !isLargeText && styles.row]}
     >
       <ItemImage imageKey={item.imageKey} style={styles.image} />
-      <View style={styles.text}>
+      <View style={[styles.text, !isLargeText && styles.rowText]}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {name}
         </AppText>
@@ -65,15 +67,11 @@ export default function ItemDetails({
 }
 
 const styles = StyleSheet.create({
-  details: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 8,
-  },
+  details: { flex: 1, gap: 12, paddingVertical: 8 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   image: { width: 68, height: 68 },
-  text: { flex: 1, gap: 1 },
+  text: { gap: 1 },
+  rowText: { flex: 1 },
   priceLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   price: { maxWidth: '100%' },
 });

@@ -7,6 +7,7 @@ import Icon from '../../components/Icon';
 import Illustration from '../../components/Illustration';
 import Touchable from '../../components/Touchable';
 import { useColors } from '../../libs/hooks/useColors';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { RADIUS } from '../../libs/layout';
 import type { ReceivedInvite } from '../../types/generated';
 
@@ -17,6 +18,7 @@ export default function InviteCard({
 }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const title = t('myLists.inviteTitle', { title: invite.listTitle });
   const message = t('myLists.inviteMessage', { name: invite.inviterName });
@@ -28,7 +30,7 @@ export default function InviteCard({
       }
       style={[styles.card, { backgroundColor: colors.accentTint }]}
     >
-      <Illustration name="envelope" size={40} />
+      {!isLargeText && <Illustration name="envelope" size={40} />}
       <View style={styles.text}>
         <AppText variant="detailStrong">{title}</AppText>
         <AppText variant="caption" color="accentText">

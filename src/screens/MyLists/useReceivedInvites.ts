@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useApi } from '../../libs/hooks/useApi';
+import { useAppActivation } from '../../libs/hooks/useAppActivation';
 import { useRemoteData } from '../../libs/hooks/useRemoteData';
 import type { ReceivedInvite } from '../../types/generated';
 
@@ -16,18 +16,11 @@ export function useReceivedInvites(): ReceivedInvites {
   const navigation = useNavigation();
   const { data, reload } = useRemoteData(useApi().getReceivedInvites);
 
-  useEffect(() => {
-    const removeFocusListener = navigation.addListener('focus', () => reload());
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        reload();
-      }
-    });
-    return () => {
-      removeFocusListener();
-      subscription.remove();
-    };
-  }, [navigation, reload]);
+  useEffect(
+    () => navigation.addListener('focus', () => reload()),
+    [navigation, reload],
+  );
+  useAppActivation(reload);
 
   return { invites: data ?? [], reloadInvites: reload };
 }

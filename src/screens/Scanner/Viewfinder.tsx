@@ -70,7 +70,6 @@ export default function Viewfinder({
           variant="header"
           isCentered
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
           style={[styles.text, styles.title]}
         >
           {t('scanner.title')}

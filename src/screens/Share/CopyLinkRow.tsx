@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     borderRadius: RADIUS,
   },
-  // Inter's contextual alternates would draw the "2x9" of a slug as "2×9".
-  url: { flex: 1, fontVariant: ['no-contextual'] },
+  // The system font: Inter's contextual alternates would draw the "2x9" of a slug as "2×9".
+  url: { flex: 1, fontFamily: undefined },
 });

@@ -63,7 +63,7 @@ export default function SignIn({
               <Logo />
               <AppText variant="header">Óskastund</AppText>
             </View>
-            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+            <AppText role="heading" variant="title">
               {t('signIn.title')}
             </AppText>
             <AppText variant="detail" color="mutedText">

@@ -80,12 +80,7 @@ export default function SignInCode({
       }
     >
       <View>
-        <AppText
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
+        <AppText role="heading" variant="title" style={styles.title}>
           {t('signIn.codeTitle')}
         </AppText>
         <AppText variant="detail" color="mutedText">
