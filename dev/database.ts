@@ -18,7 +18,11 @@ export async function queryDatabase(
   sql: string,
   values: unknown[] = [],
 ): Promise<RowDataPacket[]> {
-  const connection = await mysql.createConnection(databaseUrl);
+  // Without TLS, MySQL 8's default login needs the server's public key; the Go driver requests it too.
+  const connection = await mysql.createConnection({
+    uri: databaseUrl,
+    allowPublicKeyRetrieval: true,
+  });
   try {
     const [rows] = await connection.query<RowDataPacket[]>(sql, values);
     return rows;

@@ -34,6 +34,7 @@ export async function startMockSmtp(
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, session, acknowledge) {
       simpleParser(stream).then(parsed => {
