@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 6,
   },
-  title: { flex: 1, marginVertical: 9 },
+  title: { flex: 1, minWidth: 0, marginVertical: 9 },
   content: { gap: GUTTER, paddingHorizontal: GUTTER },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 20 },
 });

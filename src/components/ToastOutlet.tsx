@@ -3,8 +3,9 @@ import { useEffect, useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useColors } from '../libs/hooks/useColors';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { toastAtom } from '../libs/hooks/useToast';
-import { CONTROL_HEIGHT, GUTTER, RADIUS } from '../libs/layout';
+import { CONTROL_HEIGHT, GUTTER, RADIUS, TOUCH_TARGET } from '../libs/layout';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -16,6 +17,7 @@ const outletIdsAtom = atom<string[]>([]);
  */
 export default function ToastOutlet(): ReactElement | null {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const [toast, setToast] = useAtom(toastAtom);
   const outletId = useId();
   const outletIds = useAtomValue(outletIdsAtom);
@@ -33,13 +35,17 @@ export default function ToastOutlet(): ReactElement | null {
     <Animated.View
       role="status"
       entering={FadeIn.duration(150)}
-      style={[styles.toast, { backgroundColor: colors.primary }]}
+      style={[
+        styles.toast,
+        !isLargeText && styles.row,
+        { backgroundColor: colors.primary },
+      ]}
     >
       <AppText
         variant="detail"
         color="onPrimary"
         numberOfLines={4}
-        style={styles.message}
+        style={[styles.message, !isLargeText && styles.rowMessage]}
       >
         {message}
       </AppText>
@@ -49,7 +55,7 @@ export default function ToastOutlet(): ReactElement | null {
             setToast(null);
             action.onPress();
           }}
-          style={styles.action}
+          style={[styles.action, !isLargeText && styles.rowAction]}
         >
           <AppText variant="detailStrong" color="onPrimary">
             {action.label}
@@ -63,18 +69,21 @@ export default function ToastOutlet(): ReactElement | null {
 const styles = StyleSheet.create({
   toast: {
     minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     marginHorizontal: GUTTER,
     marginBottom: 10,
     borderRadius: RADIUS,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
   },
-  message: { flex: 1, marginHorizontal: GUTTER, marginVertical: 10 },
+  message: { marginHorizontal: GUTTER, marginVertical: 10 },
   action: {
+    minHeight: TOUCH_TARGET,
     alignSelf: 'stretch',
+    alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingRight: GUTTER,
-    paddingLeft: 4,
+    paddingHorizontal: GUTTER,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  rowMessage: { flex: 1, minWidth: 0 },
+  rowAction: { paddingLeft: 4 },
 });

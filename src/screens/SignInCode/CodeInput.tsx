@@ -56,9 +56,7 @@ export default function CodeInput({
               },
             ]}
           >
-            <AppText variant="title" maxFontSizeMultiplier={1.4}>
-              {value[index]}
-            </AppText>
+            <AppText variant="title">{value[index]}</AppText>
           </View>
         ))}
       </View>
