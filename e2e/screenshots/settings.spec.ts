@@ -10,7 +10,9 @@ test('a new list', async ({ app, page, owner, controls, capture, t }) => {
   await capture('settings-field-error');
 
   await controls.fillField(t('listSettings.listTitle'), 'Embla 6 ára');
-  await controls.selectOption(t('occasion.birthday'));
+  await controls.selectOption(t('theme.festive'));
+  await capture('settings-themes');
+
   const failRequests = await suspendRequests(page, '**/lists');
   await controls.press(t('listSettings.create'));
   await capture('settings-saving');

@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
 import { useIsLargeText } from '../libs/hooks/useIsLargeText';
-import { PILL_RADIUS } from '../libs/layout';
+import { GUTTER, PILL_RADIUS } from '../libs/layout';
 import AppText from './AppText';
 import Illustration, { type IllustrationName } from './Illustration';
 
 const SHORT_WINDOW_HEIGHT = 700;
+const MAX_WIDTH = 380;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -24,11 +25,15 @@ export default function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
+  // Keeps the gutter also in a parent that has none.
+  const maxWidth = Math.min(MAX_WIDTH, width - 2 * GUTTER);
   const diameter = height < SHORT_WINDOW_HEIGHT ? 104 : 160;
   return (
-    <View style={[styles.container, !isLargeText && styles.inset]}>
+    <View
+      style={[styles.container, { maxWidth }, !isLargeText && styles.inset]}
+    >
       <View
         style={[
           styles.circle,
@@ -58,7 +63,6 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 380,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: 8,

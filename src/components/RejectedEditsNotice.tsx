@@ -4,10 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRejectedEdits } from '../libs/hooks/useRejectedEdits';
 import { GUTTER } from '../libs/layout';
+import { truncateText } from '../libs/utils/text.utils';
 import type { RejectedEdit } from '../types/edit';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
 import Notice from './Notice';
+
+/** The notice does not scroll, so a longer name could push its button off the screen. */
+const MAX_NAME_LENGTH = 30;
+
+function shortenName(name: string): string {
+  const prefix = truncateText(name, MAX_NAME_LENGTH);
+  return prefix === name ? name : `${prefix.trimEnd()}…`;
+}
 
 function formatRejection(edit: RejectedEdit, t: TFunction): string {
   const reason = t(`rejectedEdits.reasons.${edit.code}`, {
@@ -15,7 +24,7 @@ function formatRejection(edit: RejectedEdit, t: TFunction): string {
     defaultValue: t('rejectedEdits.reasons.unknown'),
   });
   return edit.itemName
-    ? t('rejectedEdits.item', { name: edit.itemName, reason })
+    ? t('rejectedEdits.item', { name: shortenName(edit.itemName), reason })
     : reason;
 }
 

@@ -10,6 +10,7 @@ import IconButton from '../../components/IconButton';
 import Stepper from '../../components/Stepper';
 import SwitchRow from '../../components/SwitchRow';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
+import { CONTROL_HEIGHT } from '../../libs/layout';
 import { itemFormSchema, LIMITS } from '../../libs/utils/form.utils';
 import {
   formatAmount,
@@ -22,8 +23,8 @@ import type { ItemFormState } from './useItemForm';
 
 /** With large text, the price and the quantity each get a row. */
 const MIN_COLUMN_WIDTH = 130;
-/** A longer name, as shops' pages often give, wraps so that all of it can be read. */
-const MAX_SINGLE_LINE_NAME_LENGTH = 30;
+/** A longer name, as shops' pages often give, gets more lines so that all of it can be read. */
+const NAME_LINE_LENGTH = 30;
 
 interface ItemFieldsProps {
   itemForm: ItemFormState;
@@ -48,7 +49,7 @@ export default function ItemFields({
     control,
     name: ['imageKey', 'priceIsk', 'url'],
   });
-  const hasLongName = (item.name ?? '').length > MAX_SINGLE_LINE_NAME_LENGTH;
+  const nameLineCount = Math.ceil((item.name?.length || 1) / NAME_LINE_LENGTH);
   const price = parsePrice(priceText);
   const url = itemFormSchema.shape.url.safeParse(linkText).data;
   const estimateHint =
@@ -70,8 +71,9 @@ export default function ItemFields({
         name="name"
         label={t('itemForm.name')}
         placeholder={t('itemForm.namePlaceholder')}
-        multiline={hasLongName}
-        inputStyle={hasLongName && styles.longName}
+        multiline={nameLineCount > 1}
+        numberOfLines={nameLineCount}
+        inputStyle={nameLineCount > 1 && styles.longName}
         autoFocus={isNameFocused}
         autoComplete="off"
         enterKeyHint="next"
@@ -165,7 +167,7 @@ export default function ItemFields({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  longName: { minHeight: 68 },
+  longName: { minHeight: CONTROL_HEIGHT },
   barcode: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   barcodeText: { flex: 1 },
 });

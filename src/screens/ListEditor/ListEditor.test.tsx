@@ -213,6 +213,13 @@ describe('sync', () => {
     ).toBeVisible();
   });
 
+  test('shortens a long name in the report of a rejected edit', async () => {
+    const { api } = await renderEditor([{ name: 'x'.repeat(120) }]);
+    api.failNext('updateItem', { status: 404, code: 'item_not_found' });
+    await pressControl(/^Most wanted/, 'switch');
+    expect(await screen.findByText(/^“x{30}…”/)).toBeVisible();
+  });
+
   test('lists several rejected edits in a sheet', async () => {
     const { api } = await renderEditor();
     api.failNext('updateItem', { status: 404, code: 'item_not_found' });
