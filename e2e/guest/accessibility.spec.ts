@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
+import { queryDatabase } from '../../dev/database';
 import { reserveAsGuest } from '../../dev/guestClient';
 import { expect, test } from '../support/fixtures';
 import {
@@ -155,6 +156,19 @@ test('the pages around a list are accessible', async ({
     await page.goto(new URL(path, backend.url).href);
     await expectAccessible(page, path);
   }
+});
+
+test('the server error page is accessible', async ({ page, backend }) => {
+  const renameTable = (from: string, to: string) =>
+    queryDatabase(backend.databaseUrl, `RENAME TABLE ${from} TO ${to}`);
+  await renameTable('reservations', 'renamed_reservations');
+
+  await page
+    .goto(`${backend.url}/reservations?token=any`)
+    .finally(() => renameTable('renamed_reservations', 'reservations'));
+
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await expectAccessible(page, 'server error');
 });
 
 test('the longest texts fit at 320 px and 200% text size', async ({

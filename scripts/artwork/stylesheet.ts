@@ -32,7 +32,7 @@ export function createStylesheet(theme: Theme): string {
 @font-face {
   font-family: 'Theme Heading';
   font-weight: ${weight};
-  font-display: swap;
+  font-display: fallback;
   src: url(${theme}.woff2) format('woff2');
 }
 :root {

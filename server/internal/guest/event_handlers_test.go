@@ -5,8 +5,11 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net"
 	"net/http"
+	"strings"
 	"testing"
+	"time"
 
 	"oskastund/server/internal/model"
 )
@@ -90,6 +93,39 @@ func TestShutdownEndsStreams(t *testing.T) {
 	server.stop()
 
 	stream.assertEnded()
+}
+
+func TestStreamIsUnchunkedForHTTP10Proxy(t *testing.T) {
+	server := startServer(t)
+	list := server.createList(model.GiftList{})
+	connection, err := net.Dial("tcp", strings.TrimPrefix(server.url, "http://"))
+	requireNoError(t, err)
+	defer connection.Close()
+
+	_, err = fmt.Fprintf(connection, "GET /l/%s/events HTTP/1.0\r\n\r\n", list.Slug)
+	requireNoError(t, err)
+
+	reader := bufio.NewReader(connection)
+	_, err = http.ReadResponse(reader, nil) //nolint:bodyclose // The connection is closed instead.
+	requireNoError(t, err)
+	assertEqual(t, "version", eventStream{t: t, reader: reader}.readVersion(), list.ContentVersion)
+}
+
+func TestDisconnectedClientIsUnsubscribed(t *testing.T) {
+	server := startServer(t)
+	list := server.createList(model.GiftList{})
+	result, err := server.openBrowser().openRequest(http.MethodGet, "/l/"+list.Slug+"/events", nil)
+	requireNoError(t, err)
+	assertEqual(t, "watched lists", len(server.guest.versions.getListIDs()), 1)
+
+	requireNoError(t, result.Body.Close())
+
+	// The first heartbeat would also detect the closed connection.
+	for deadline := time.Now().Add(heartbeatInterval / 2); len(server.guest.versions.getListIDs()) > 0; time.Sleep(time.Millisecond) {
+		if time.Now().After(deadline) {
+			t.Fatal("the list is still watched after its only client disconnected")
+		}
+	}
 }
 
 func TestWatcherDoesNotWaitForIdleSubscriber(t *testing.T) {

@@ -81,11 +81,11 @@ func buildPriceOptions(language model.Locale) []priceOption {
 // buildPriceFilterCSS hides the cards outside the selected band, and shows #no-match when that leaves none.
 func buildPriceFilterCSS() string {
 	const rules = `
-		#list:has([value='%[1]s']:checked) .card:not([data-price='%[1]s']) { display: none; }
-		#list:has([value='%[1]s']:checked):not(:has([data-price='%[1]s'])) #no-match,
-		#list:has([value='%[1]s']:checked):has(#available-only:checked):not(
-			:has([data-price='%[1]s']:is(:not(.is-reserved), [data-pinned]))
-		) #no-match { display: grid; }`
+		.toolbar:has([value='%[1]s']:checked) + #cards .card:not([data-price='%[1]s']) { display: none; }
+		.toolbar:has([value='%[1]s']:checked):not(:has(+ #cards > [data-price='%[1]s'])) ~ #no-match,
+		.toolbar:has([value='%[1]s']:checked):has(#available-only:checked):not(
+			:has(+ #cards > [data-price='%[1]s']:is(:not(.is-reserved), [data-pinned]))
+		) ~ #no-match { display: grid; }`
 	var css strings.Builder
 	for _, band := range priceBands {
 		fmt.Fprintf(&css, rules, band.value)

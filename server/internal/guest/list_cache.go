@@ -11,7 +11,11 @@ import (
 	"oskastund/server/internal/store"
 )
 
-const maxListCacheBytes = 24 << 20
+const (
+	maxListCacheBytes = 24 << 20
+	// emptyGzipPageBytes is about the size of a compressed page without cards.
+	emptyGzipPageBytes = 16 << 10
+)
 
 type listKey struct {
 	listID       string
@@ -62,9 +66,9 @@ func (c *listCache) loadList(ctx context.Context, key listKey) (*renderedList, e
 }
 
 func estimateListBytes(_ listKey, list *renderedList) uint32 {
-	byteCount := cap(list.gzipPage)
+	byteCount := emptyGzipPageBytes
 	for _, card := range list.cards {
-		// The view holds about as much text as the markup.
+		// The view and the compressed page together hold about as many bytes as the markup.
 		byteCount += 2 * len(card.html)
 	}
 	return uint32(byteCount)

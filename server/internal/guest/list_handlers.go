@@ -38,6 +38,7 @@ func (s *Server) showList(w http.ResponseWriter, r *http.Request) error {
 		Confirmation: own.findConfirmation(query.Get("reserved")),
 		Filter:       parseFilter(query),
 		IsCancelled:  query.Has("cancelled"),
+		IsPartial:    list.updatableRevision != "" && query.Get("since") == list.updatableRevision,
 	})
 }
 
@@ -54,7 +55,11 @@ func (s *Server) findOwnReservations(r *http.Request, request listRequest) (*own
 
 func writeList(w http.ResponseWriter, r *http.Request, list *renderedList, personal personalization) error {
 	if personal == (personalization{}) && acceptsGzip(r) {
-		writeHTML(w, r, http.StatusOK, list.gzipPage, true)
+		gzipPage, err := list.getGzipPage()
+		if err != nil {
+			return err
+		}
+		writeHTML(w, r, http.StatusOK, gzipPage, true)
 		return nil
 	}
 	data, err := list.buildPage(personal)

@@ -108,6 +108,25 @@ func TestArchivedListSaysSoAndOffersNoReservation(t *testing.T) {
 	assertOmits(t, page, `name="itemId"`)
 }
 
+func TestArchivedListFiltersByPriceOnly(t *testing.T) {
+	server := startServer(t)
+	list, _ := server.createListWithItem(1)
+	server.createItem(list, model.Item{})
+	server.archiveList(list)
+
+	page := server.openBrowser().getList(list)
+
+	assertContains(t, page, `name="price"`)
+	assertOmits(t, page, `name="show"`)
+}
+
+func TestListWithOneItemHasNoFilters(t *testing.T) {
+	server := startServer(t)
+	list, _ := server.createListWithItem(1)
+
+	assertOmits(t, server.openBrowser().getList(list), `id="filters"`)
+}
+
 func TestReplacedSlugIsNotFound(t *testing.T) {
 	server := startServer(t)
 	list, guest := server.createList(model.GiftList{}), server.openBrowser()

@@ -1,14 +1,20 @@
 package guest
 
 import (
+	"fmt"
 	"html/template"
 	"slices"
+	"sync"
 
 	"oskastund/server/internal/model"
 )
 
-// aboveFoldCardCount is the number of cards whose images load at once: a phone's first row.
-const aboveFoldCardCount = 2
+const (
+	// aboveFoldCardCount is the number of cards whose images load at once: a phone's first row.
+	aboveFoldCardCount = 2
+	// firstPaintCardCount is the number of cards that fill a large screen.
+	firstPaintCardCount = 24
+)
 
 type bankDetails struct {
 	Account   string
@@ -27,6 +33,7 @@ type listPage struct {
 	IsArchived      bool
 	IsMemberView    bool
 	IsFullyReserved bool
+	ItemCount       int
 	Cards           []template.HTML
 	personalization
 }
@@ -37,11 +44,18 @@ type personalization struct {
 	Confirmation *confirmation
 	Filter       listFilter
 	IsCancelled  bool
+	// IsPartial omits the CSS and the unchanged cards, which the browser has already.
+	IsPartial bool
 }
+
+// Revision identifies the shared markup of a page. The script sends it back as the parameter "since".
+func (p listPage) Revision() string { return fmt.Sprintf("%d-%s", p.Version, p.Language) }
 
 type renderedCard struct {
 	view cardView
 	html template.HTML
+	// isUnchanged means that the previously rendered version had the same card.
+	isUnchanged bool
 }
 
 // renderedList is one content version of a list in one language. It is immutable, and holds no guest's state.
@@ -50,8 +64,10 @@ type renderedList struct {
 	cards []renderedCard
 	// basePage lacks Cards and personalization.
 	basePage listPage
-	// gzipPage is the complete page without personalization.
-	gzipPage []byte
+	// getGzipPage returns the complete page without personalization, which it renders once.
+	getGzipPage func() ([]byte, error)
+	// updatableRevision is the only revision that may receive a partial page, or "".
+	updatableRevision string
 }
 
 // renderList takes the unchanged cards from previous, which may be nil.
@@ -61,16 +77,30 @@ func renderList(key listKey, list model.GuestList, publicURL string, previous *r
 		return nil, err
 	}
 	rendered := &renderedList{list: list.GiftList, cards: cards, basePage: newListPage(key, list.GiftList, publicURL)}
+	rendered.basePage.ItemCount = len(cards)
 	rendered.basePage.IsFullyReserved = !slices.ContainsFunc(cards, func(card renderedCard) bool { return card.view.Remaining > 0 })
 
-	sharedPage, err := rendered.buildPage(personalization{})
+	rendered.updatableRevision = findUpdatableRevision(previous, rendered)
+	rendered.getGzipPage = sync.OnceValues(rendered.renderGzipPage)
+	return rendered, nil
+}
+
+func (l *renderedList) renderGzipPage() ([]byte, error) {
+	data, err := l.buildPage(personalization{})
 	if err != nil {
 		return nil, err
 	}
-	if rendered.gzipPage, err = renderGzipTemplate(key.language, "list", sharedPage); err != nil {
-		return nil, err
+	return renderGzipTemplate(data.Language, "list", data)
+}
+
+// findUpdatableRevision returns the revision of previous when a partial page can turn it into next, and otherwise "".
+// The versions must be consecutive: two writes can leave a card equal and still change whose reservation it holds.
+func findUpdatableRevision(previous, next *renderedList) string {
+	if previous == nil || previous.list.ContentVersion+1 != next.list.ContentVersion ||
+		previous.list.Theme != next.list.Theme || len(previous.cards) != len(next.cards) {
+		return ""
 	}
-	return rendered, nil
+	return previous.basePage.Revision()
 }
 
 func renderCards(key listKey, list model.GuestList, previous *renderedList) ([]renderedCard, error) {
@@ -93,7 +123,7 @@ func renderCards(key listKey, list model.GuestList, previous *renderedList) ([]r
 			view.Remaining = item.Quantity
 		}
 		if card := previousCards[item.ID]; card != nil && card.view == view {
-			cards[index] = *card
+			cards[index] = renderedCard{view: view, html: card.html, isUnchanged: true}
 			continue
 		}
 		html, err := renderCard(view, nil)
@@ -127,19 +157,27 @@ func newListPage(key listKey, list model.GiftList, publicURL string) listPage {
 // buildPage renders only the cards on which the guest holds reservations.
 func (l *renderedList) buildPage(personal personalization) (listPage, error) {
 	reservationsByItemID := personal.Own.groupByItemID()
-	cards := make([]template.HTML, len(l.cards))
-	for index, card := range l.cards {
-		cards[index] = card.html
+	cards := make([]template.HTML, 0, len(l.cards))
+	for _, card := range l.cards {
 		if reservations := reservationsByItemID[card.view.ID]; reservations != nil {
 			html, err := renderCard(card.view, reservations)
 			if err != nil {
 				return listPage{}, err
 			}
-			cards[index] = template.HTML(html)
+			cards = append(cards, template.HTML(html))
+		} else if !personal.IsPartial || !card.isUnchanged {
+			cards = append(cards, card.html)
 		}
 	}
 	data := l.basePage
 	data.Cards, data.personalization = cards, personal
+	// A personalized page can be filtered or scrolled to any card, so only the shared one is painted early.
+	if personal == (personalization{}) && len(cards) > firstPaintCardCount {
+		data.FirstPaintID = "item-" + l.cards[firstPaintCardCount-1].view.ID
+	}
+	if personal.IsPartial {
+		data.Style.CSS = ""
+	}
 	if personal.IsCancelled {
 		data.Toast = translate(data.Language, "own.cancelled")
 	}

@@ -41,6 +41,7 @@ var (
 type testServer struct {
 	t      testing.TB
 	store  *store.Store
+	guest  *Server
 	router chi.Router
 	url    string
 	stop   func()
@@ -64,7 +65,7 @@ func startServerWithProxies(t testing.TB, resolver clientip.Resolver) *testServe
 		httpServer.Close()
 	}
 	t.Cleanup(stop)
-	return &testServer{t: t, store: database, router: router, url: httpServer.URL, stop: stop}
+	return &testServer{t: t, store: database, guest: server, router: router, url: httpServer.URL, stop: stop}
 }
 
 func (s *testServer) createList(list model.GiftList) model.GiftList {

@@ -26,6 +26,8 @@ type page struct {
 	Subtitle      string
 	LinkCard      *linkCardTags
 	Toast         string
+	// FirstPaintID is the element that the browser parses before it paints. "" means the whole page.
+	FirstPaintID string
 }
 
 // fieldError is the message beside a form field, and the element id by which the field refers to it.

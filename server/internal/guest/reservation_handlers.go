@@ -73,7 +73,7 @@ func (s *Server) cancelReservation(r *http.Request) (reservation model.Reservati
 	if err := parseForm(r); err != nil {
 		return reservation, "", err
 	}
-	if reservation, err = s.store.FindReservation(r.Context(), chi.URLParam(r, "id")); err != nil {
+	if reservation, err = s.store.FindReservation(r.Context(), model.NormalizeID(chi.URLParam(r, "id"))); err != nil {
 		return reservation, "", err
 	}
 	guestToken = cmp.Or(r.Form.Get("token"), readGuestToken(r, reservation.ListID))

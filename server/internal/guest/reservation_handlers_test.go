@@ -3,6 +3,7 @@ package guest
 import (
 	"net/http"
 	"net/url"
+	"strings"
 	"testing"
 
 	"oskastund/server/internal/model"
@@ -13,12 +14,23 @@ const privatePathPattern = `href="` + testPublicURL + `(/reservations\?token=.*?
 func TestCancelReturnsUnitsAndKeepsFilter(t *testing.T) {
 	server := startServer(t)
 	list, item := server.createListWithItem(6)
+	server.createItem(list, model.Item{})
 	guest := server.openBrowser()
 	reservationID := guest.reserveItem(list, item, 2)
 
 	redirect := guest.post("/reservations/"+reservationID+"/cancel", url.Values{"slug": {list.Slug}, "show": {"available"}})
 
 	assertContains(t, guest.followRedirect(redirect), "6 left", "Your reservation is cancelled.", `id="available-only" checked`)
+}
+
+func TestReservationIDIsCaseInsensitive(t *testing.T) {
+	server := startServer(t)
+	list, item := server.createListWithItem(1)
+	guest, form := server.openBrowser(), buildReserveForm(item, 1)
+	form.Set("reservationId", strings.ToUpper(form.Get("reservationId")))
+	assertContains(t, guest.followRedirect(guest.postReserveForm(list, form)), "It's yours to give")
+
+	assertStatus(t, guest.sendRequest(http.MethodDelete, "/reservations/"+strings.ToLower(form.Get("reservationId")), nil), http.StatusNoContent)
 }
 
 func TestDeleteIsIdempotent(t *testing.T) {

@@ -23,7 +23,7 @@ type reserveInput struct {
 func parseReserveInput(values url.Values) reserveInput {
 	input := reserveInput{
 		ItemID:        model.NormalizeID(values.Get("itemId")),
-		ReservationID: values.Get("reservationId"),
+		ReservationID: model.NormalizeID(values.Get("reservationId")),
 		GuestName:     values.Get("guestName"),
 		Quantity:      cmp.Or(strings.TrimSpace(values.Get("quantity")), "1"),
 		Message:       values.Get("message"),

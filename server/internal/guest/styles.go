@@ -5,6 +5,8 @@ import (
 	"embed"
 	"encoding/base64"
 	"html/template"
+	"net/url"
+	"path"
 	"regexp"
 	"strings"
 
@@ -24,9 +26,10 @@ type themeStyle struct {
 
 var (
 	commentOrIndentationPattern = regexp.MustCompile(`(?s)/\*.*?\*/|\n\s*`)
+	assetURLPattern             = regexp.MustCompile(`url\((.+?)\)`)
 
 	themeStyles = buildThemeStyles()
-	// inlineScript runs before the first paint. It hides the heading until its font has loaded,
+	// inlineScript runs before the first paint. It hides the content until the heading font has loaded,
 	// so that the change of font shifts nothing.
 	inlineScript          = string(mustReadFile(scriptFiles, "scripts/inline.js"))
 	contentSecurityPolicy = buildContentSecurityPolicy()
@@ -36,7 +39,7 @@ func buildThemeStyles() map[model.Theme]themeStyle {
 	sharedCSS := mustConcatenateFiles(styleFiles, "styles/*.css") + buildPriceFilterCSS()
 	styles := map[model.Theme]themeStyle{}
 	for _, name := range theme.Names() {
-		themeCSS := strings.ReplaceAll(string(mustReadFile(theme.Assets, name+".css")), "url(", "url("+getStaticURL(""))
+		themeCSS := assetURLPattern.ReplaceAllStringFunc(string(mustReadFile(theme.Assets, name+".css")), resolveAssetURL)
 		styles[model.Theme(name)] = themeStyle{
 			CSS:       template.CSS(commentOrIndentationPattern.ReplaceAllString(themeCSS+sharedCSS, " ")),
 			FontURL:   getStaticURL(name + ".woff2"),
@@ -44,6 +47,15 @@ func buildThemeStyles() map[model.Theme]themeStyle {
 		}
 	}
 	return styles
+}
+
+// resolveAssetURL inlines an ornament, which is the page's largest paint, and links to any other asset.
+func resolveAssetURL(cssURL string) string {
+	name := assetURLPattern.FindStringSubmatch(cssURL)[1]
+	if path.Ext(name) == ".svg" {
+		return "url(data:image/svg+xml," + url.PathEscape(string(mustReadFile(theme.Assets, name))) + ")"
+	}
+	return "url(" + getStaticURL(name) + ")"
 }
 
 // buildContentSecurityPolicy allows the style of every theme, because a live update can change the theme.
@@ -56,7 +68,7 @@ func buildContentSecurityPolicy() string {
 		"default-src 'none'",
 		"script-src 'self' " + formatHashSource(inlineScript),
 		"style-src " + strings.Join(styleSources, " "),
-		"img-src 'self'",
+		"img-src 'self' data:",
 		"font-src 'self'",
 		"connect-src 'self'",
 		"form-action 'self'",

@@ -1,10 +1,11 @@
 {
   const { classList } = document.documentElement;
-  const showHeading = () => classList.remove('is-font-loading');
+  const showContent = () => classList.remove('is-font-loading');
   classList.add('has-script', 'is-font-loading');
   Promise.all([...document.fonts].map(font => font.load())).then(
-    showHeading,
-    showHeading,
+    showContent,
+    showContent,
   );
-  setTimeout(showHeading, 3000);
+  // After 3 seconds, font-display: fallback no longer changes the font.
+  setTimeout(showContent, 3000);
 }

@@ -18,7 +18,8 @@ async function refreshList() {
   isRefreshing = true;
   while (isStale) {
     isStale = false;
-    const page = await fetchPage(location.pathname);
+    const { revision } = document.getElementById('list').dataset;
+    const page = await fetchPage(`${location.pathname}?since=${revision}`);
     if (getVersion(page) >= 0) {
       applyListPage(page);
       await refreshDialog();

@@ -42,14 +42,16 @@ export function applyListPage(page) {
   if (getVersion(page) < getVersion(document)) {
     return;
   }
-  const cards = [...document.querySelectorAll('.card')];
-  cards
-    .filter(card => page.getElementById(card.id)?.matches('.is-reserved'))
-    .filter(card => !card.matches('.is-reserved'))
+  [...page.querySelectorAll('.card.is-reserved')]
+    .map(({ id }) => document.getElementById(id))
+    .filter(card => card?.matches(':not(.is-reserved)'))
     .forEach(card => card.toggleAttribute('data-pinned', true));
-  const anchor = cards.find(
+  // A partial page has only the changed cards and no CSS, and removes no card.
+  const isPartial = page.querySelector('[data-partial]') !== null;
+  const anchor = [...document.querySelectorAll('.card')].find(
     card =>
-      card.getBoundingClientRect().bottom > 0 && page.getElementById(card.id),
+      card.getBoundingClientRect().bottom > 0 &&
+      (isPartial || page.getElementById(card.id)),
   );
   const anchorTop = anchor?.getBoundingClientRect().top;
 
@@ -58,7 +60,9 @@ export function applyListPage(page) {
   if (document.documentElement.lang !== page.documentElement.lang) {
     document.documentElement.lang = page.documentElement.lang;
   }
-  patchNode(document.getElementById('style'), page.getElementById('style'));
+  if (!isPartial) {
+    patchNode(document.getElementById('style'), page.getElementById('style'));
+  }
   patchNode(document.getElementById('page'), page.getElementById('page'));
 
   // Not every browser anchors the scroll position by itself.

@@ -1,5 +1,11 @@
-// Attributes that hold the browser's state, which the server's markup must not reset.
-const CLIENT_ATTRIBUTES = ['open', 'checked', 'selected', 'data-pinned'];
+// `data-partial` describes one response, and the others hold the browser's state.
+const UNPATCHED_ATTRIBUTES = [
+  'open',
+  'checked',
+  'selected',
+  'data-pinned',
+  'data-partial',
+];
 
 function getKey(node) {
   return `${node.nodeName} ${node.id || node.classList?.[0]}`;
@@ -7,7 +13,7 @@ function getKey(node) {
 
 function patchAttributes(current, next) {
   const names = [...current.getAttributeNames(), ...next.getAttributeNames()];
-  for (const name of names.filter(n => !CLIENT_ATTRIBUTES.includes(n))) {
+  for (const name of names.filter(n => !UNPATCHED_ATTRIBUTES.includes(n))) {
     const value = next.getAttribute(name);
     if (value === null) {
       current.removeAttribute(name);
@@ -37,7 +43,9 @@ export function patchChildren(current, next) {
     }
     previous = child;
   }
-  unmatched.forEach(child => child.remove());
+  if (!next.hasAttribute('data-partial')) {
+    unmatched.forEach(child => child.remove());
+  }
 }
 
 export function patchNode(current, next) {

@@ -95,7 +95,7 @@ main {
   padding-top: 1.5rem;
 }
 
-/* The hero's height depends on the title's length only, so the arriving font shifts nothing. */
+/* The minimum height fits most titles in either font, so the ornaments stay in position. */
 .theme-hero {
   position: relative;
   display: grid;
@@ -116,7 +116,8 @@ main {
   max-width: 50rem;
   padding-top: 2.25rem;
 }
-.is-font-loading .hero-text {
+/* The heading font can change the hero's height, and so the position of everything below it. */
+.is-font-loading :is(.hero-text, .wide, .prose, footer) {
   visibility: hidden;
 }
 h1 {

@@ -15,8 +15,8 @@
   box-shadow: var(--shadow);
   scroll-margin-top: 25vh;
 }
-/* A long list costs no more layout than its first 50 cards. */
-.card:nth-child(n + 51) {
+/* A long list costs no more layout than its first screens. */
+.card:nth-child(n + 13) {
   content-visibility: auto;
   contain-intrinsic-height: auto 18rem;
 }
@@ -43,7 +43,7 @@
   mix-blend-mode: multiply;
 }
 /* The badge must not cover the product. */
-.tile:has(.badge) img {
+.badge + img {
   top: 2rem;
   height: calc(94% - 2rem);
 }
@@ -62,6 +62,7 @@
 }
 .badge {
   position: absolute;
+  z-index: 1;
   top: 0.5rem;
   left: 0.5rem;
   display: flex;
@@ -114,16 +115,20 @@
   position: relative;
   display: inline-block;
 }
-.shop a::after {
+.shop a::before {
   content: '';
   position: absolute;
   inset: -0.75rem -1.5rem -0.75rem -0.5rem;
 }
-.shop .icon {
+/* The icon is a background, because an <svg> in every card slows a long list. */
+.shop a::after {
+  content: '';
+  display: inline-block;
   width: 1.1em;
   height: 1.1em;
   margin-left: 0.125rem;
   vertical-align: -0.2em;
+  background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='%235f5f66' stroke-width='1.7' stroke-linecap='round'%3E%3Cpath d='M7 17 17 7M9 7h8v8'/%3E%3C/svg%3E");
 }
 .card .note {
   font-style: italic;

@@ -84,21 +84,22 @@
   visibility: hidden;
 }
 
-/* The filters are CSS, so they need no script. A pinned card was reserved while it was on display. */
-#list:has(#available-only:checked) .is-reserved:not([data-pinned]) {
+/* The filters are CSS, so they need no script. A pinned card was reserved while it was on display.
+   :has() is on the toolbar, because on an ancestor of the cards it restyles them all at each change. */
+.toolbar:has(#available-only:checked) + #cards .is-reserved:not([data-pinned]) {
   display: none;
 }
 #no-match {
   display: none;
 }
-#list:has(#available-only:checked):not(
-    :has(.card:is(:not(.is-reserved), [data-pinned]))
+.toolbar:has(#available-only:checked):not(
+    :has(+ #cards > :is(:not(.is-reserved), [data-pinned]))
   )
-  #no-match {
+  ~ #no-match {
   display: grid;
 }
 
-@media (max-width: 22.49em) {
+@media (max-width: 24.3em) {
   #filters {
     gap: 0.375rem;
   }

@@ -4,7 +4,7 @@
 
 {{define "shop"}}
 {{if .URL}}
-<p class="shop"><a href="{{.URL}}" target="_blank" rel="noopener nofollow">{{.Shop}}{{icon "external"}}</a></p>
+<p class="shop"><a href="{{.URL}}" target="_blank" rel="noopener nofollow">{{.Shop}}</a></p>
 {{else if .Shop}}
 <p class="shop">{{.Shop}}</p>
 {{end}}
@@ -30,8 +30,8 @@
 {{end}}
 </div>
 <div class="tile">
-{{if .ImageURL}}<img src="{{.ImageURL}}" alt="" {{if .IsAboveFold}}fetchpriority="high"{{else}}loading="lazy"{{end}}>{{else}}{{icon "gift"}}{{end}}
 {{if .IsFavourite}}<p class="badge">{{icon "star"}}{{t "card.favourite"}}</p>{{end}}
+{{if .ImageURL}}<img src="{{.ImageURL}}" alt="" {{if .IsAboveFold}}fetchpriority="high"{{else}}loading="lazy"{{end}}>{{else}}{{icon "gift"}}{{end}}
 {{if and .OwnReservations .Remaining (not .IsReadOnly)}}
 <button class="reserve-more" name="itemId" value="{{.ID}}" aria-label="{{t "card.reserveMore"}}" aria-describedby="name-{{.ID}}">{{icon "plus"}}</button>
 {{end}}

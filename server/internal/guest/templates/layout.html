@@ -23,7 +23,9 @@
 <link rel="preload" href="{{.Style.FontURL}}" as="font" type="font/woff2" crossorigin>
 <link rel="icon" href="{{staticURL "favicon.svg"}}" type="image/svg+xml">
 <link rel="apple-touch-icon" href="{{staticURL "apple-touch-icon.png"}}">
-<style id="style">{{.Style.CSS}}</style>
+{{/* A half-parsed card or form would shift when the rest of it arrives. */}}
+<link rel="expect" href="#{{or .FirstPaintID "toast"}}" blocking="render">
+{{with .Style.CSS}}<style id="style">{{.}}</style>{{end}}
 <script type="module" src="{{staticURL "main.js"}}"></script>
 </head>
 <body data-offline-text="{{t "page.offline"}}" data-copied-text="{{t "page.copied"}}" data-copy-failed-text="{{t "page.copyFailed"}}">

@@ -1,6 +1,6 @@
 {{define "list"}}
 {{template "pageStart" .}}
-<main id="list" class="wide"{{if not .IsMemberView}} data-events="{{.Path}}/events" data-version="{{.Version}}"{{end}}>
+<main id="list" class="wide"{{if not .IsMemberView}} data-events="{{.Path}}/events" data-version="{{.Version}}" data-revision="{{.Revision}}"{{end}}>
 {{if .IsMemberView}}{{template "memberBanner" .}}{{end}}
 {{with .Greeting}}<p class="greeting">{{.}}</p>{{end}}
 {{if .IsArchived}}
@@ -18,9 +18,9 @@
 </details>
 {{end}}
 <h2 class="visually-hidden">{{t "list.gifts"}}</h2>
-{{if .Cards}}
+{{if .ItemCount}}
 {{template "filters" .}}
-<ul id="cards" data-append-only>{{range .Cards}}{{.}}{{end}}</ul>
+<ul id="cards" data-append-only{{if .IsPartial}} data-partial{{end}}>{{range .Cards}}{{.}}{{end}}</ul>
 <section class="notice" id="no-match">{{icon "search"}}<h3>{{t "filter.noMatchTitle"}}</h3><p>{{t "filter.noMatchText"}}</p></section>
 {{else}}
 <section class="notice" id="empty">{{icon "gift"}}<h3>{{t "list.emptyTitle"}}</h3><p>{{t "list.emptyText"}}</p></section>
@@ -65,8 +65,9 @@
 
 {{define "filters"}}
 <div class="toolbar">
+{{if gt .ItemCount 1}}
 <div id="filters" role="group" aria-label="{{t "filter.label"}}">
-{{if not .IsMemberView}}
+{{if not (or .IsMemberView .IsArchived)}}
 <label class="chip"><input type="radio" name="show" value=""{{if not .Filter.IsAvailableOnly}} checked{{end}}>{{t "filter.all"}}</label>
 <label class="chip"><input type="radio" name="show" value="available" id="available-only"{{if .Filter.IsAvailableOnly}} checked{{end}}>{{t "filter.available"}}</label>
 {{end}}
@@ -78,6 +79,7 @@
 {{icon "chevron"}}
 </label>
 </div>
+{{end}}
 {{if not (or .IsMemberView .IsArchived)}}
 {{/* Both texts share one grid cell, so that the last reservation moves no card. */}}
 <div class="status{{if .IsFullyReserved}} is-complete{{end}}">

@@ -2,7 +2,7 @@
 @font-face {
   font-family: 'Theme Heading';
   font-weight: 600;
-  font-display: swap;
+  font-display: fallback;
   src: url(festive.woff2) format('woff2');
 }
 :root {

@@ -2,7 +2,7 @@
 @font-face {
   font-family: 'Theme Heading';
   font-weight: 800;
-  font-display: swap;
+  font-display: fallback;
   src: url(playful.woff2) format('woff2');
 }
 :root {
