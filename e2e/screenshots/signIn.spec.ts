@@ -38,6 +38,7 @@ test('code', async ({ app, owner, controls, capture, t }) => {
 
 test('expired session', async ({ app, page, owner, controls, capture, t }) => {
   await app.signIn(owner.email);
+  await controls.waitForText(t('myLists.createFirst'));
   await page.route('**/lists', route =>
     route.fulfill({
       status: 401,
