@@ -4,9 +4,25 @@ import type { MemberClient } from './memberClient';
 
 export const DEMO_EMAIL = 'demo@oskastund.example';
 
+const SHOP_HOSTS = {
+  A4: 'a4.is',
+  ELKO: 'elko.is',
+  Epal: 'www.epal.is',
+  Fjallakofinn: 'fjallakofinn.is',
+  Forlagið: 'www.forlagid.is',
+  Hagkaup: 'www.hagkaup.is',
+  Hrím: 'hrim.is',
+  Kokka: 'kokka.is',
+  Kúnígúnd: 'kunigund.is',
+  'Líf og list': 'www.lifoglist.is',
+  Meba: 'meba.is',
+  Spilavinir: 'spilavinir.is',
+  Útilíf: 'utilif.is',
+};
+
 interface DemoItem {
   name: string;
-  shop: string;
+  shop: keyof typeof SHOP_HOSTS;
   priceIsk: number;
   illustration: string;
   quantity?: number;
@@ -49,7 +65,7 @@ const DEMO_LISTS: DemoList[] = [
     title: 'Jólin okkar', occasion: 'christmas', theme: 'festive', guestLocale: 'is', eventDay: '12-24',
     items: [
       { name: 'Jólabókin', shop: 'Forlagið', priceIsk: 7990, illustration: 'books', quantity: 2, favourite: true },
-      { name: 'Ullartrefill', shop: '66°North', priceIsk: 12500, illustration: 'scarf' },
+      { name: 'Ullartrefill', shop: 'Fjallakofinn', priceIsk: 12500, illustration: 'scarf' },
       { name: 'Taflsett', shop: 'Spilavinir', priceIsk: 9450, illustration: 'chess-pawn', reservedUnits: 1 },
       { name: 'Vettlingar', shop: 'Útilíf', priceIsk: 4990, illustration: 'gloves', quantity: 3 },
     ],
@@ -84,6 +100,7 @@ async function seedDemoList(
   for (const { illustration, reservedUnits, ...itemFields } of items) {
     const item = await member.createItem(list.id, {
       ...itemFields,
+      url: `https://${SHOP_HOSTS[itemFields.shop]}/`,
       imageKey: `illustration-${illustration}`,
     });
     if (reservedUnits) {
