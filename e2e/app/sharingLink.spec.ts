@@ -1,13 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import jsQR from 'jsqr';
-import sharp from 'sharp';
 import { reserveAsGuest } from '../../dev/guestClient';
 import type { MemberClient } from '../../dev/memberClient';
 import type { GiftList } from '../../src/types/generated';
 import type { AppDriver } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
+import { decodeFirstCard, decodeQrCode } from './qrCode';
 
 async function openShare(app: AppDriver, owner: MemberClient, list: GiftList) {
   await app.signIn(owner.email);
@@ -19,16 +17,6 @@ async function downloadFile(page: Page, buttonName: string) {
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: buttonName }).click();
   return readFile(await (await download).path());
-}
-
-async function decodeQrCode(image: Buffer) {
-  const { data, info } = await sharp(image)
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height, {
-    inversionAttempts: 'dontInvert',
-  });
 }
 
 async function replaceLink(page: Page) {
@@ -93,13 +81,7 @@ test('a printed card decodes to the share URL', async ({
 
   const pdf = await downloadFile(page, 'Print cards');
 
-  // jsQR reads one code an image, so only the first of the 3 × 3 cards is rasterized.
-  const firstCard = execFileSync(
-    'pdftoppm',
-    ['-png', '-singlefile', '-r', '150', '-W', '413', '-H', '585', '-'],
-    { input: pdf },
-  );
-  expect((await decodeQrCode(firstCard))?.data).toBe(list.shareUrl);
+  expect((await decodeFirstCard(pdf))?.data).toBe(list.shareUrl);
 });
 
 for (const guestLocale of ['is', 'en', 'pl'] as const) {
