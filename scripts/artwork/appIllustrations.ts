@@ -10,7 +10,6 @@ const ICON_NAMES = {
   teddyBear: 'teddy-bear',
   camera: 'camera',
   envelope: 'love-letter',
-  link: 'link',
   magnifier: 'magnifying-glass-tilted-left',
   offline: 'satellite-antenna',
   warning: 'warning',
