@@ -13,6 +13,9 @@ const itemColumns = `items.id, items.list_id, items.name, items.url, items.shop,
 	items.is_price_estimated, items.image_key, items.barcode, items.quantity, items.favourite, items.note,
 	items.sort_index, items.source, items.idea_id, items.created_at, items.deleted_at`
 
+const itemContentColumns = `name, url, shop, price_isk, is_price_estimated, image_key, barcode, quantity,
+	favourite, note, sort_index, source, idea_id`
+
 // CreateItem appends item to item.ListID. When the list already has an item with this id,
 // deleted or not, it returns that item unchanged.
 func (s *Store) CreateItem(ctx context.Context, userID string, item model.Item) (stored model.Item, err error) {
@@ -32,7 +35,7 @@ func (s *Store) CreateItem(ctx context.Context, userID string, item model.Item) 
 		}
 		stored = item
 		stored.SortIndex, stored.CreatedAt = extent.MaxSortIndex+sortIndexStep, getCurrentTime()
-		return insertItems(ctx, tx, []model.Item{stored})
+		return insertItem(ctx, tx, stored)
 	})
 	return stored, err
 }
@@ -98,15 +101,21 @@ func sumReservedUnits(ctx context.Context, db sqlx.QueryerContext, listID, itemI
 	return reservedUnits, wrapError("sum reserved units", err)
 }
 
-func insertItems(ctx context.Context, tx *sqlx.Tx, items []model.Item) error {
-	if len(items) == 0 {
-		return nil
-	}
+func insertItem(ctx context.Context, tx *sqlx.Tx, item model.Item) error {
 	const query = `
-		INSERT INTO items (list_id, id, name, url, shop, price_isk, is_price_estimated, image_key, barcode, quantity,
-			favourite, note, sort_index, source, idea_id, created_at)
+		INSERT INTO items (list_id, id, ` + itemContentColumns + `, created_at)
 		VALUES (:list_id, :id, :name, :url, :shop, :price_isk, :is_price_estimated, :image_key, :barcode, :quantity,
 			:favourite, :note, :sort_index, :source, :idea_id, :created_at)`
-	_, err := tx.NamedExecContext(ctx, query, items)
-	return wrapError("insert items", err)
+	_, err := tx.NamedExecContext(ctx, query, item)
+	return wrapError("insert item", err)
+}
+
+// copyItems gives targetListID a copy, with a new id, of each item of sourceListID that is not deleted.
+func copyItems(ctx context.Context, tx *sqlx.Tx, sourceListID, targetListID string) error {
+	const query = `
+		INSERT INTO items (list_id, id, ` + itemContentColumns + `, created_at)
+		SELECT ?, UUID(), ` + itemContentColumns + `, UTC_TIMESTAMP(3)
+		FROM items WHERE list_id = ? AND deleted_at IS NULL`
+	_, err := tx.ExecContext(ctx, query, targetListID, sourceListID)
+	return wrapError("copy items", err)
 }

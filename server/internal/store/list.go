@@ -38,7 +38,7 @@ func (s *Store) DuplicateList(ctx context.Context, listID, userID string) (strin
 		if _, err := lockUser(ctx, tx, userID); err != nil {
 			return err
 		}
-		source, err := findMemberListDetail(ctx, tx, listID, userID)
+		source, err := findMemberList(ctx, tx, listID, userID)
 		if err != nil {
 			return err
 		}
@@ -47,11 +47,7 @@ func (s *Store) DuplicateList(ctx context.Context, listID, userID string) (strin
 		if err := insertList(ctx, tx, list); err != nil {
 			return err
 		}
-		for index := range source.Items {
-			item := &source.Items[index]
-			item.ID, item.ListID, item.CreatedAt = model.NewID(), copyID, getCurrentTime()
-		}
-		return insertItems(ctx, tx, source.Items)
+		return copyItems(ctx, tx, listID, copyID)
 	})
 }
 
