@@ -124,6 +124,15 @@ func TestParsePagePrefersOpenGraphToAJSONLDPriceInThousands(t *testing.T) {
 	}
 }
 
+func TestParsePageReadsACapitalisedOffersProperty(t *testing.T) {
+	markup := `<script type="application/ld+json">
+		{"@type": "Product", "name": "Vasi", "Offers": {"@type": "Offer", "price": "8900", "priceCurrency": "ISK"}}
+	</script>`
+	if priceISK := parseMarkup(t, testPageURL, markup).PriceISK; priceISK != 8900 {
+		t.Errorf("PriceISK = %d, expected 8900", priceISK)
+	}
+}
+
 func TestParsePageRemovesTheShopFromTheTitle(t *testing.T) {
 	for title, expected := range map[string]string{
 		"Vasi | Líf og list":                     "Vasi",

@@ -72,9 +72,14 @@ func (r schemaReader) selectProducts() []schemaNode {
 	return products
 }
 
+// getOfferNodes also reads the capitalised property that Wix shops write.
+func (r schemaReader) getOfferNodes(product schemaNode) []schemaNode {
+	return slices.Concat(r.graph.getNodes(product, "offers"), r.graph.getNodes(product, "Offers"))
+}
+
 func (r schemaReader) readProductIdentity(product schemaNode) identity {
 	productIdentity := readIdentity(product, identity{})
-	if offers := r.graph.getNodes(product, "offers"); len(offers) > 0 {
+	if offers := r.getOfferNodes(product); len(offers) > 0 {
 		productIdentity.url = cmp.Or(productIdentity.url, offers[0].getText("url"))
 	}
 	return productIdentity
@@ -98,7 +103,7 @@ func (r schemaReader) readProductOffers(product schemaNode) []offer {
 }
 
 func (r schemaReader) readOffers(product schemaNode, inherited offer) []offer {
-	nodes := r.graph.getNodes(product, "offers")
+	nodes := r.getOfferNodes(product)
 	if len(nodes) == 0 {
 		// Microdata often puts the price on the product itself.
 		nodes = []schemaNode{product}
