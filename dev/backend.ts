@@ -20,7 +20,6 @@ export interface BackendOptions extends Omit<ServerOptions, 'variables'> {
 /** The real server, connected to the mock SMTP server and the mock shop. */
 export interface Backend {
   url: string;
-  pid: number;
   databaseUrl: string;
   inbox: Inbox;
   shop: HttpServer;
@@ -50,7 +49,6 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   return {
     url: server.url,
-    pid: server.pid,
     databaseUrl: options.databaseUrl,
     inbox,
     shop,

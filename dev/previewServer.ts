@@ -68,7 +68,7 @@ export function startPreviewServer({
 }: PreviewOptions): Promise<HttpServer> {
   const proxy = createProxyServer({});
   return startHttpServer(port, (request, response) => {
-    const { pathname } = new URL(request.url!, apiUrl);
+    const pathname = path.posix.normalize(request.url!.split('?')[0]);
     const forwardRequest = (target: string): void =>
       proxy.web(request, response, { target }, () => response.destroy());
 

@@ -34,8 +34,10 @@ const clipboard: ClipboardAccess = {
 };
 
 const sharing: Sharing = {
-  async shareLink({ url }) {
-    window.open(url);
+  // Opening the public link would show the owner what is reserved, so the URL is only displayed.
+  async shareLink({ title, url }) {
+    // eslint-disable-next-line no-alert -- the prompt stands in for the system share sheet
+    window.prompt(title, url);
   },
   async shareFile({ uri, mimeType }) {
     saveAsDownload(uri, `oskastund.${mimeType.split('/')[1]}`);
