@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { createEmailAddress } from '../../dev/memberClient';
 import { expect, test } from '../support/fixtures';
@@ -56,9 +55,7 @@ test('a new user, in Icelandic, gets from first launch to a printed card and a r
 
   const printedUrl = await test.step('prints the cards', async () => {
     await pressButton(page, 'Deila');
-    const download = page.waitForEvent('download');
-    await pressButton(page, 'Prenta kort');
-    const pdf = await readFile(await (await download).path());
+    const pdf = await app.downloadFile('Prenta kort');
     await pressButton(page, 'Til baka');
     return (await decodeFirstCard(pdf))!.data;
   });

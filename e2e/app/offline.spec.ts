@@ -20,6 +20,10 @@ async function setQuantityToThree(app: AppDriver) {
   await expect(app.page.getByText('× 3')).toBeVisible();
 }
 
+async function getServerQuantity(owner: MemberClient, listId: string) {
+  return (await owner.getList(listId)).items[0].quantity;
+}
+
 function getBanner(app: AppDriver) {
   return app.page.getByText(OFFLINE_BANNER).filter({ visible: true });
 }
@@ -36,9 +40,7 @@ test('a quantity edited in airplane mode reaches the server after reconnecting',
   await app.setAirplaneMode(false);
 
   await expect(getBanner(app)).toHaveCount(0);
-  await expect
-    .poll(async () => (await owner.getList(list.id)).items[0].quantity)
-    .toBe(3);
+  await expect.poll(() => getServerQuantity(owner, list.id)).toBe(3);
 });
 
 test('an offline edit survives a restart without network', async ({
@@ -57,9 +59,7 @@ test('an offline edit survives a restart without network', async ({
   await app.setAirplaneMode(false);
 
   await expect(getBanner(app)).toHaveCount(0);
-  await expect
-    .poll(async () => (await owner.getList(list.id)).items[0].quantity)
-    .toBe(3);
+  await expect.poll(() => getServerQuantity(owner, list.id)).toBe(3);
 });
 
 test('a captive portal counts as offline and loses no edit', async ({
@@ -77,7 +77,7 @@ test('a captive portal counts as offline and loses no edit', async ({
   await page.unrouteAll();
 
   await expect
-    .poll(async () => (await owner.getList(list.id)).items[0].quantity, {
+    .poll(() => getServerQuantity(owner, list.id), {
       timeout: 60_000,
     })
     .toBe(3);

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { reserveAsGuest } from '../../dev/guestClient';
 import type { MemberClient } from '../../dev/memberClient';
 import type { AppDriver } from '../support/appDriver';
@@ -9,10 +8,8 @@ async function openAccount(app: AppDriver, owner: MemberClient) {
   await app.page.getByRole('button', { name: 'Account' }).click();
 }
 
-async function downloadExport({ page }: AppDriver) {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export my data' }).click();
-  return readFile(await (await download).path(), 'utf8');
+async function downloadExport(app: AppDriver) {
+  return (await app.downloadFile('Export my data')).toString();
 }
 
 async function deleteAccount({ page }: AppDriver) {

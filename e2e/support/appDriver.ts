@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { findSignInCode, type Inbox } from '../../dev/mockSmtp';
 import type { SimulatedDevice } from '../../dev/preview/standIns/simulatedDevice';
@@ -47,6 +48,13 @@ export class AppDriver {
     for (let tap = 0; tap < tapCount; tap++) {
       await this.page.getByRole('button', { name: 'Increase' }).click();
     }
+  }
+
+  /** Taps a button that saves or shares a file, and returns the file's content. */
+  async downloadFile(buttonName: string): Promise<Buffer> {
+    const download = this.page.waitForEvent('download');
+    await this.page.getByRole('button', { name: buttonName }).click();
+    return readFile(await (await download).path());
   }
 
   /** Cuts the network, except for the app's own code and assets, which a phone has on disk. */
