@@ -125,12 +125,8 @@ func TestParsePagePrefersOpenGraphToAJSONLDPriceInThousands(t *testing.T) {
 }
 
 func TestParsePageReadsACapitalisedOffersProperty(t *testing.T) {
-	markup := `<script type="application/ld+json">
-		{"@type": "Product", "name": "Vasi", "Offers": {"@type": "Offer", "price": "8900", "priceCurrency": "ISK"}}
-	</script>`
-	if priceISK := parseMarkup(t, testPageURL, markup).PriceISK; priceISK != 8900 {
-		t.Errorf("PriceISK = %d, expected 8900", priceISK)
-	}
+	jsonLD := formatJSONLD(`{"@type": "Product", "name": "Vasi", "Offers": {"@type": "Offer", "price": "8900", "priceCurrency": "ISK"}}`)
+	assertNameAndPrice(t, parseMarkup(t, testPageURL, jsonLD), "Vasi", 8900)
 }
 
 func TestParsePageRemovesTheShopFromTheTitle(t *testing.T) {
